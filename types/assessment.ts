@@ -1,0 +1,105 @@
+export type ShareField = "shrubBeltLengthM" | "herbFringeLengthM";
+
+export type MeasureField =
+  | ShareField
+  | "edgeDepthM"
+  | "shrubBeltDepthM"
+  | "herbFringeDepthM"
+  | "smallStructuresCount"
+  | "deadTreesCount"
+  | "forwardShrubLengthM";
+
+export interface Choices {
+  herbFringeType: "none" | "nutrient_rich" | "mesic" | "dry_lean" | null;
+  foliageDensity: "dense" | "medium" | "open" | null;
+  floorDiversity: "low" | "medium" | "high" | null;
+  interlocking: "straight" | "slightly" | "strongly" | null;
+}
+
+export type ChoiceField = keyof Choices;
+
+export type ParameterKey = MeasureField | ChoiceField | "woodySpecies";
+
+/** Numbers are held as typed, so that invalid and half-typed ones survive. Blank is "". */
+export type TypedMeasures = Record<MeasureField, string>;
+
+export interface SpeciesName {
+  scientificName: string;
+  commonName: string | null;
+}
+
+export interface SpeciesRef extends SpeciesName {
+  commonName: string;
+  isShrub: boolean;
+}
+
+export interface SpeciesCandidate extends SpeciesName {
+  source: "local" | "online" | "free";
+}
+
+export interface WoodySpecies extends SpeciesCandidate {
+  id: string;
+}
+
+export interface ProblemSpecies {
+  id: string;
+  name: string;
+  invasive: boolean;
+  extentM2: string;
+  count: string;
+}
+
+export interface Photo {
+  id: string;
+  /** A name, not a path: iOS moves the document folder. */
+  fileName: string;
+  width: number;
+  height: number;
+  takenAt: string;
+  isPrimary: boolean;
+}
+
+export interface Position {
+  lat: string;
+  lon: string;
+  accuracyM: number | null;
+  locationSource: "gps" | "manual" | null;
+}
+
+export interface Point {
+  lat: number;
+  lon: number;
+}
+
+export type Status = "draft" | "complete";
+
+export interface Assessment extends TypedMeasures, Choices, Position {
+  id: string;
+  name: string;
+  /** The local calendar day, as YYYY-MM-DD. */
+  date: string;
+  observer: string;
+  notes: string;
+  status: Status;
+  createdAt: string;
+  updatedAt: string;
+  woodySpecies: WoodySpecies[];
+  problemSpecies: ProblemSpecies[];
+  photos: Photo[];
+}
+
+export type ProblemField = "name" | "extentM2" | "count";
+
+/** Names one input of the Editor. A problem row's inputs start with the row's id. */
+export type FieldId =
+  | ParameterKey
+  | "name"
+  | "observer"
+  | "notes"
+  | "lat"
+  | "lon"
+  | "stretch"
+  | "problemSpecies"
+  | `${string}:${ProblemField}`;
+
+export type Step = 1 | 2 | 3 | 4 | 5 | 6;

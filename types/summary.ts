@@ -1,0 +1,16 @@
+import type { Status } from "./assessment";
+import type { Category } from "./scoring";
+
+/** What the list shows of an assessment. */
+export interface Summary {
+  id: string;
+  name: string;
+  /** The listed name without case and accents. */
+  searchName: string;
+  date: string;
+  createdAt: string;
+  status: Status;
+  total: number;
+  category: Category | null;
+  primaryPhoto: string | null;
+}

@@ -1,0 +1,52 @@
+import { LIMITS } from "@/constants/limits";
+import { CHOICE_FIELDS, MEASURE_FIELDS } from "@/constants/parameters";
+import type { Assessment, Position, Status } from "@/types/assessment";
+import { toDay } from "./dates";
+import { recordOf } from "./recordOf";
+
+const NO_POSITION: Position = { lat: "", lon: "", accuracyM: null, locationSource: null };
+const COPY_SUFFIX = " (copy)";
+
+export const listedName = (name: string): string => name.trim() || "Untitled edge";
+
+export const statusLabel = (status: Status): string => (status === "draft" ? "Draft" : "Complete");
+
+const freshStart = (
+  id: string,
+  now: Date,
+): Position &
+  Pick<Assessment, "id" | "date" | "status" | "createdAt" | "updatedAt" | "photos"> => ({
+  id,
+  date: toDay(now),
+  status: "draft",
+  createdAt: now.toISOString(),
+  updatedAt: now.toISOString(),
+  photos: [],
+  ...NO_POSITION,
+});
+
+export const blankAssessment = (id: string, now: Date, observer: string): Assessment => ({
+  ...freshStart(id, now),
+  name: "",
+  observer,
+  notes: "",
+  ...recordOf(MEASURE_FIELDS, () => ""),
+  ...recordOf(CHOICE_FIELDS, () => null),
+  woodySpecies: [],
+  problemSpecies: [],
+});
+
+function nameOfCopy(name: string): string {
+  const characters = [...listedName(name)];
+  const room = LIMITS.lineCharacters - COPY_SUFFIX.length;
+  const kept = characters.length > room ? [...characters.slice(0, room - 1), "…"] : characters;
+  return kept.join("") + COPY_SUFFIX;
+}
+
+export const copyAssessment = (source: Assessment, newId: () => string, now: Date): Assessment => ({
+  ...source,
+  ...freshStart(newId(), now),
+  name: nameOfCopy(source.name),
+  woodySpecies: source.woodySpecies.map((species) => ({ ...species, id: newId() })),
+  problemSpecies: source.problemSpecies.map((row) => ({ ...row, id: newId() })),
+});

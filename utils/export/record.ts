@@ -1,0 +1,85 @@
+import { RANGES } from "@/constants/limits";
+import { PARAMETER_KEYS, RULES_VERSION } from "@/constants/parameters";
+import type {
+  Assessment,
+  FieldId,
+  ParameterKey,
+  Photo,
+  ProblemField,
+  ProblemSpecies,
+  SpeciesCandidate,
+  TypedMeasures,
+} from "@/types/assessment";
+import type { Category, ScoreInput } from "@/types/scoring";
+import { parseNumber } from "@/utils/numbers";
+import { hasContent, type ProblemEntry, readProblem } from "@/utils/problems";
+import { recordOf } from "@/utils/recordOf";
+import { reviewAssessment } from "@/utils/review";
+import { MAX_SCORE } from "@/utils/scoring/bands";
+
+type CopiedField = "id" | "date" | "status" | "createdAt" | "updatedAt";
+
+/** One object of the JSON file. docs/export.md describes each field. */
+export interface ExportRecord
+  extends
+    Pick<Assessment, CopiedField | "accuracyM" | "locationSource">,
+    Omit<ScoreInput, "woodyCount" | "problems">,
+    Record<"name" | "observer" | "notes", string | null> {
+  lat: number | null;
+  lon: number | null;
+  totalScore: number;
+  maxScore: number;
+  category: Category | null;
+  points: Record<ParameterKey | "problemSpecies", number>;
+  woodySpecies: SpeciesCandidate[];
+  problemSpecies: ProblemEntry[];
+  photos: Omit<Photo, "id">[];
+  invalidFields: string[];
+  invalidText: Record<string, string>;
+  rulesVersion: number;
+}
+
+/** An invalid field's exported name and what was typed in it. */
+function locate(field: FieldId, assessment: Assessment, rows: ProblemSpecies[]): [string, string] {
+  const index = rows.findIndex(({ id }) => field.startsWith(`${id}:`));
+  const row = rows[index];
+  if (!row) return [field, assessment[field as keyof TypedMeasures | "lat" | "lon"]];
+  const part = field.slice(row.id.length + 1) as ProblemField;
+  return [`problemSpecies[${index}].${part}`, row[part]];
+}
+
+/** The photos carry their attachment names. */
+export function toExportRecord(assessment: Assessment, photos: readonly Photo[]): ExportRecord {
+  const { input, score, errors } = reviewAssessment(assessment);
+  const { woodyCount, problems, ...parameters } = input;
+  const rows = assessment.problemSpecies.filter(hasContent);
+  const invalid = [...errors.keys()].map((field) => locate(field, assessment, rows));
+  return {
+    id: assessment.id,
+    name: assessment.name || null,
+    date: assessment.date,
+    observer: assessment.observer || null,
+    notes: assessment.notes || null,
+    status: assessment.status,
+    createdAt: assessment.createdAt,
+    updatedAt: assessment.updatedAt,
+    ...parameters,
+    lat: parseNumber(assessment.lat, RANGES.lat).value,
+    lon: parseNumber(assessment.lon, RANGES.lon).value,
+    accuracyM: assessment.accuracyM,
+    locationSource: assessment.locationSource,
+    totalScore: score.total,
+    maxScore: MAX_SCORE,
+    category: score.category,
+    points: {
+      ...recordOf(PARAMETER_KEYS, (key) => score.points[key] ?? 0),
+      problemSpecies: 0 - score.penalty,
+    },
+    woodySpecies: assessment.woodySpecies.map(({ id, ...species }) => species),
+    problemSpecies: rows.map(readProblem),
+    photos: photos.map(({ id, ...photo }) => photo),
+    invalidFields: invalid.map(([name]) => name),
+    invalidText: Object.fromEntries(invalid),
+    rulesVersion: RULES_VERSION,
+  };
+}

@@ -1,0 +1,17 @@
+import type { Assessment } from "@/types/assessment";
+import type { Score, ScoreInput } from "@/types/scoring";
+import { readScoreInput } from "./scoring/input";
+import { scoreEdge } from "./scoring/score";
+import { type FieldErrors, findErrors } from "./validation";
+
+/** All that follows from an assessment's entries. It is worked out afresh, never read from disk. */
+export interface Review {
+  input: ScoreInput;
+  score: Score;
+  errors: FieldErrors;
+}
+
+export function reviewAssessment(assessment: Assessment): Review {
+  const input = readScoreInput(assessment, assessment.woodySpecies.length);
+  return { input, score: scoreEdge(input), errors: findErrors(assessment) };
+}

@@ -1,0 +1,55 @@
+import { CATEGORY_LADDER } from "@/constants/categories";
+import { isChoice, PARAMETER_KEYS, PARAMETERS, PENALTY } from "@/constants/parameters";
+import type { ParameterKey } from "@/types/assessment";
+import type { Category, Score, ScoreInput } from "@/types/scoring";
+import { percentOf } from "@/utils/decimal";
+import { recordOf } from "@/utils/recordOf";
+import { findBand } from "./bands";
+
+function pointsFor(key: ParameterKey, input: ScoreInput, shares: Score["shares"]): number | null {
+  if (isChoice(key)) {
+    return PARAMETERS[key].options.find(({ value }) => value === input[key])?.points ?? null;
+  }
+  const value =
+    key === "woodySpecies"
+      ? input.woodyCount || null
+      : key === "shrubBeltLengthM" || key === "herbFringeLengthM"
+        ? shares[key]
+        : input[key];
+  return value === null ? null : (findBand(PARAMETERS[key].bands, value)?.points ?? null);
+}
+
+export const costOf = ({ invasive, extentM2 }: ScoreInput["problems"][number]): number =>
+  invasive && (extentM2 ?? 0) > PENALTY.largeOverM2 ? PENALTY.largeInvasive : PENALTY.perEntry;
+
+function categoryFor(edgeDepthM: number | null, total: number): Category | null {
+  if (edgeDepthM === null) return null;
+  if (edgeDepthM === 0) return "not_present";
+  return CATEGORY_LADDER.findLast(({ from }) => total >= from)?.category ?? null;
+}
+
+export function scoreEdge(input: ScoreInput): Score {
+  const edgeLengthM = Math.max(input.shrubBeltLengthM ?? 0, input.herbFringeLengthM ?? 0);
+  // Share bands start at whole percents, so rounding down never changes the band.
+  const shares = recordOf(["shrubBeltLengthM", "herbFringeLengthM"], (field) => {
+    const lengthM = input[field];
+    return lengthM === null ? null : percentOf(lengthM, edgeLengthM);
+  });
+  const points = recordOf(PARAMETER_KEYS, (key) => pointsFor(key, input, shares));
+  const earned = Object.values(points).filter((value) => value !== null);
+  const cost = input.problems.reduce((sum, problem) => sum + costOf(problem), 0);
+  const penalty = Math.min(cost, PENALTY.cap);
+  const balance = earned.reduce((sum, value) => sum + value, 0) - penalty;
+  const total = Math.max(balance, 0);
+  const category = categoryFor(input.edgeDepthM, total);
+  return {
+    points,
+    enteredCount: earned.length,
+    edgeLengthM,
+    shares,
+    penalty,
+    balance,
+    total,
+    category,
+  };
+}

@@ -1,0 +1,17 @@
+import deburr from "lodash/deburr";
+
+export const tidySpaces = (text: string): string => text.trim().replace(/\s+/g, " ");
+
+export const withoutAccents = (text: string): string => deburr(text.normalize("NFD"));
+
+/** The form in which searches compare: no case, accents or extra spaces. */
+export const foldText = (text: string): string => tidySpaces(withoutAccents(text)).toLowerCase();
+
+export const isBlank = (text: string): boolean => text.trim() === "";
+
+export const countOf = (count: number, singular: string, plural = `${singular}s`): string =>
+  `${count} ${count === 1 ? singular : plural}`;
+
+/** An emoji is one character but two UTF-16 units. */
+export const exceedsLimit = (text: string, limit: number): boolean =>
+  text.length > limit && (text.length > 2 * limit || [...text].length > limit);

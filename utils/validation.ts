@@ -1,0 +1,31 @@
+import { RANGES } from "@/constants/limits";
+import { MEASURE_FIELDS, PARAMETERS } from "@/constants/parameters";
+import type { Assessment, FieldId } from "@/types/assessment";
+import { parseNumber } from "./numbers";
+import { hasContent } from "./problems";
+import { isBlank } from "./text";
+
+/** A message for each invalid field, in form order. */
+export type FieldErrors = ReadonlyMap<FieldId, string>;
+
+export function findErrors(assessment: Assessment): FieldErrors {
+  const errors = new Map<FieldId, string>();
+  const report = (field: FieldId, error: string | null): void => {
+    if (error) errors.set(field, error);
+  };
+
+  for (const field of MEASURE_FIELDS) {
+    report(field, parseNumber(assessment[field], PARAMETERS[field].range).error);
+  }
+  for (const row of assessment.problemSpecies.filter(hasContent)) {
+    if (isBlank(row.name)) report(`${row.id}:name`, "Enter the name of the species.");
+    report(`${row.id}:extentM2`, parseNumber(row.extentM2, RANGES.extent).error);
+    report(`${row.id}:count`, parseNumber(row.count, RANGES.count).error);
+  }
+  const { lat, lon } = assessment;
+  report("lat", parseNumber(lat, RANGES.lat).error);
+  if (isBlank(lat) && !isBlank(lon)) report("lat", "Enter the latitude too, or clear both.");
+  report("lon", parseNumber(lon, RANGES.lon).error);
+  if (isBlank(lon) && !isBlank(lat)) report("lon", "Enter the longitude too, or clear both.");
+  return errors;
+}
