@@ -1,0 +1,84 @@
+import type { SQLiteBindValue } from "expo-sqlite";
+import { CHOICE_FIELDS, MEASURE_FIELDS } from "@/constants/parameters";
+import type { Assessment } from "@/types/assessment";
+import { ExplainedError } from "@/utils/failures";
+import { reviewAssessment } from "@/utils/review";
+import { childListPair, replaceChildList } from "./childTables";
+import { jsonPairs, type Sql } from "./sql";
+
+const EDITED_COLUMNS = [
+  "name",
+  "date",
+  "observer",
+  "notes",
+  "status",
+  "updatedAt",
+  ...MEASURE_FIELDS,
+  ...CHOICE_FIELDS,
+  "lat",
+  "lon",
+  "accuracyM",
+  "locationSource",
+] as const;
+const WRITTEN_COLUMNS = [...EDITED_COLUMNS, "totalScore", "category"];
+
+// Photos are written apart from these: a photo that fails must leave the record unchanged.
+const EDITED_LISTS = ["woodySpecies", "problemSpecies"] as const;
+
+const INSERT = `INSERT INTO Assessment (id, createdAt, ${WRITTEN_COLUMNS.join(", ")})
+  VALUES (?, ?, ${WRITTEN_COLUMNS.map(() => "?").join(", ")})`;
+
+const UPDATE = `UPDATE Assessment SET ${WRITTEN_COLUMNS.map((name) => `${name} = ?`).join(", ")}
+  WHERE id = ?`;
+
+// The cached totalScore and category are never read back.
+const SELECT = `
+  SELECT json_group_array(json_object(
+    ${jsonPairs(["id", "createdAt", ...EDITED_COLUMNS])},
+    ${childListPair("woodySpecies")},
+    ${childListPair("problemSpecies")},
+    ${childListPair("photos")}
+  ) ORDER BY date DESC, createdAt DESC, id DESC)
+  FROM Assessment a WHERE id IN (SELECT value FROM json_each(?))`;
+
+const deleted = (): Error => new ExplainedError("This assessment has been deleted.");
+
+function writtenValues(assessment: Assessment): SQLiteBindValue[] {
+  const { total, category } = reviewAssessment(assessment).score;
+  return [...EDITED_COLUMNS.map((column) => assessment[column]), total, category];
+}
+
+export async function insertAssessment(sql: Sql, assessment: Assessment): Promise<void> {
+  await sql.run(INSERT, assessment.id, assessment.createdAt, ...writtenValues(assessment));
+  for (const list of EDITED_LISTS)
+    await replaceChildList(sql, assessment.id, list, assessment[list]);
+}
+
+/** Never inserts, so a late save cannot bring back a deleted record. */
+export async function updateAssessment(
+  sql: Sql,
+  next: Assessment,
+  stored: Assessment,
+): Promise<void> {
+  if ((await sql.run(UPDATE, ...writtenValues(next), next.id)) === 0) throw deleted();
+  for (const list of EDITED_LISTS) {
+    if (next[list] !== stored[list]) await replaceChildList(sql, next.id, list, next[list]);
+  }
+}
+
+/** Newest first. */
+export const selectAssessments = async (sql: Sql, ids: readonly string[]): Promise<Assessment[]> =>
+  (await sql.json<Assessment[]>(SELECT, JSON.stringify(ids))) ?? [];
+
+export async function selectAssessment(sql: Sql, id: string): Promise<Assessment> {
+  const [assessment] = await selectAssessments(sql, [id]);
+  if (!assessment) throw deleted();
+  return assessment;
+}
+
+export const touchAssessment = (sql: Sql, id: string): Promise<number> =>
+  sql.run("UPDATE Assessment SET updatedAt = ? WHERE id = ?", new Date().toISOString(), id);
+
+/** Its species, problem species and photo rows go with it. */
+export const deleteAssessmentRows = (sql: Sql, id: string): Promise<number> =>
+  sql.run("DELETE FROM Assessment WHERE id = ?", id);

@@ -1,0 +1,48 @@
+import type { Assessment } from "@/types/assessment";
+import { jsonFlag, jsonPairs, type Sql } from "./sql";
+
+export type ChildList = "woodySpecies" | "problemSpecies" | "photos";
+
+const CHILD_TABLES: Record<ChildList, { table: string; columns: string[]; flags: string[] }> = {
+  woodySpecies: {
+    table: "WoodySpecies",
+    columns: ["id", "scientificName", "commonName", "source"],
+    flags: [],
+  },
+  problemSpecies: {
+    table: "ProblemSpecies",
+    columns: ["id", "name", "extentM2", "count"],
+    flags: ["invasive"],
+  },
+  photos: {
+    table: "Photo",
+    columns: ["id", "fileName", "width", "height", "takenAt"],
+    flags: ["isPrimary"],
+  },
+};
+
+/** A json_object() pair holding one list of the Assessment row that is aliased as "a". */
+export function childListPair(list: ChildList): string {
+  const { table, columns, flags } = CHILD_TABLES[list];
+  const row = `json_object(${[jsonPairs(columns), ...flags.map(jsonFlag)].join(", ")})`;
+  return `'${list}', json((
+    SELECT json_group_array(${row} ORDER BY position) FROM ${table} WHERE assessmentId = a.id
+  ))`;
+}
+
+export async function replaceChildList<List extends ChildList>(
+  sql: Sql,
+  assessmentId: string,
+  list: List,
+  rows: Assessment[List],
+): Promise<void> {
+  const { table, columns, flags } = CHILD_TABLES[list];
+  const names = [...columns, ...flags];
+  await sql.run(`DELETE FROM ${table} WHERE assessmentId = ?`, assessmentId);
+  await sql.run(
+    `INSERT INTO ${table} (assessmentId, position, ${names.join(", ")})
+     SELECT ?, key, ${names.map((name) => `value ->> '${name}'`).join(", ")} FROM json_each(?)`,
+    assessmentId,
+    JSON.stringify(rows),
+  );
+}

@@ -1,0 +1,36 @@
+import { Mutex } from "async-mutex";
+import { openDatabaseAsync } from "expo-sqlite";
+import { migrate } from "./migrations";
+import { createSql, inTransaction, type Sql } from "./sql";
+
+const DATABASE_NAME = "forest-edges.db";
+
+export interface Database {
+  read<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+  /** One transaction. Listeners hear of changedId once it is committed. */
+  write<T>(work: (sql: Sql) => Promise<T>, changedId?: string): Promise<T>;
+  onChange(listener: (assessmentId: string) => void): () => void;
+}
+
+/** One connection and one queue: overlapping transactions in expo-sqlite are not atomic. */
+export async function openDatabase(): Promise<Database> {
+  // Android's garbage collector can close a shared handle.
+  const sql = createSql(await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }));
+  await sql.script("PRAGMA foreign_keys = ON");
+  await migrate(sql);
+
+  const queue = new Mutex();
+  const listeners = new Set<(assessmentId: string) => void>();
+  return {
+    read: (work) => queue.runExclusive(() => work(sql)),
+    async write(work, changedId) {
+      const result = await queue.runExclusive(() => inTransaction(sql, work));
+      if (changedId) listeners.forEach((listener) => listener(changedId));
+      return result;
+    },
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

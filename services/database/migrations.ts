@@ -1,0 +1,104 @@
+import { ExplainedError } from "@/utils/failures";
+import { replaceSpeciesList } from "./speciesTable";
+import { inTransaction, type Sql } from "./sql";
+
+// Numbers are TEXT: they come back exactly as typed, valid or not. Notes come last, so that the
+// list never reads past a long one.
+const FIRST_SCHEMA = `
+  CREATE TABLE Assessment (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    date TEXT NOT NULL,
+    observer TEXT NOT NULL,
+    status TEXT NOT NULL,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    edgeDepthM TEXT NOT NULL,
+    shrubBeltDepthM TEXT NOT NULL,
+    shrubBeltLengthM TEXT NOT NULL,
+    herbFringeDepthM TEXT NOT NULL,
+    herbFringeLengthM TEXT NOT NULL,
+    herbFringeType TEXT,
+    foliageDensity TEXT,
+    floorDiversity TEXT,
+    interlocking TEXT,
+    smallStructuresCount TEXT NOT NULL,
+    deadTreesCount TEXT NOT NULL,
+    forwardShrubLengthM TEXT NOT NULL,
+    lat TEXT NOT NULL,
+    lon TEXT NOT NULL,
+    accuracyM REAL,
+    locationSource TEXT,
+    totalScore INTEGER NOT NULL,
+    category TEXT,
+    notes TEXT NOT NULL
+  );
+  CREATE INDEX AssessmentByAge ON Assessment (date, createdAt, id);
+
+  CREATE TABLE WoodySpecies (
+    assessmentId TEXT NOT NULL REFERENCES Assessment ON DELETE CASCADE,
+    position INTEGER NOT NULL,
+    id TEXT NOT NULL,
+    scientificName TEXT NOT NULL,
+    commonName TEXT,
+    source TEXT NOT NULL,
+    PRIMARY KEY (assessmentId, position)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE ProblemSpecies (
+    assessmentId TEXT NOT NULL REFERENCES Assessment ON DELETE CASCADE,
+    position INTEGER NOT NULL,
+    id TEXT NOT NULL,
+    name TEXT NOT NULL,
+    invasive INTEGER NOT NULL,
+    extentM2 TEXT NOT NULL,
+    count TEXT NOT NULL,
+    PRIMARY KEY (assessmentId, position)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE Photo (
+    assessmentId TEXT NOT NULL REFERENCES Assessment ON DELETE CASCADE,
+    position INTEGER NOT NULL,
+    id TEXT NOT NULL,
+    fileName TEXT NOT NULL,
+    width INTEGER NOT NULL,
+    height INTEGER NOT NULL,
+    takenAt TEXT NOT NULL,
+    isPrimary INTEGER NOT NULL,
+    PRIMARY KEY (assessmentId, position)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE SpeciesRef (
+    id INTEGER PRIMARY KEY,
+    scientificName TEXT NOT NULL,
+    commonName TEXT NOT NULL,
+    isShrub INTEGER NOT NULL
+  );
+
+  CREATE TABLE LooseFile (fileName TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID;
+
+  CREATE TABLE PendingPhoto (assessmentId TEXT NOT NULL REFERENCES Assessment ON DELETE CASCADE);
+`;
+
+/** Entry n takes a database from version n to n + 1. Append; never edit a released entry. */
+const MIGRATIONS: readonly ((sql: Sql) => Promise<void>)[] = [
+  async (sql) => {
+    await sql.script(FIRST_SCHEMA);
+    await replaceSpeciesList(sql);
+  },
+];
+
+export async function migrate(sql: Sql): Promise<void> {
+  const version = (await sql.json<number>("PRAGMA user_version")) ?? 0;
+  if (version > MIGRATIONS.length) {
+    throw new ExplainedError(
+      "They were saved by a newer version of this app. Update the app to open them.",
+    );
+  }
+  for (const [from, migration] of [...MIGRATIONS.entries()].slice(version)) {
+    await inTransaction(sql, async () => {
+      await migration(sql);
+      await sql.script(`PRAGMA user_version = ${from + 1}`);
+    });
+  }
+}

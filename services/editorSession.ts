@@ -1,0 +1,62 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { Assessment, Photo } from "@/types/assessment";
+import { meetsCompletion } from "@/utils/completion";
+import { type Review, reviewAssessment } from "@/utils/review";
+import { createAutosave, type SaveState } from "./autosave";
+import { updateAssessment } from "./database/assessmentTable";
+import type { Database } from "./database/connection";
+
+export type Edit = Partial<Omit<Assessment, "id" | "createdAt" | "updatedAt" | "photos">>;
+
+export interface Entries {
+  assessment: Assessment;
+  review: Review;
+  /** It was complete, and an edit made it a draft again. */
+  demoted: boolean;
+}
+
+/** One open assessment: its entries as on screen, their score, and their way to the disk. */
+export interface EditorSession {
+  entries: StoreApi<Entries>;
+  saveState: StoreApi<SaveState>;
+  current(): Assessment;
+  edit(change: Edit): void;
+  /** Shows photos that are stored already. */
+  showPhotos(photos: Photo[]): void;
+  flush(): Promise<boolean>;
+  close(): void;
+}
+
+export function openEditorSession(database: Database, initial: Assessment): EditorSession {
+  const entries = createStore<Entries>(() => ({
+    assessment: initial,
+    review: reviewAssessment(initial),
+    demoted: false,
+  }));
+  const saveState = createStore<SaveState>(() => ({ kind: "saved" }));
+  const autosave = createAutosave(
+    initial,
+    (next, stored) => database.write((sql) => updateAssessment(sql, next, stored), next.id),
+    (state) => saveState.setState(state, true),
+  );
+  const current = (): Assessment => entries.getState().assessment;
+
+  return {
+    entries,
+    saveState,
+    current,
+    edit(change) {
+      const before = entries.getState();
+      const assessment = { ...before.assessment, ...change, updatedAt: new Date().toISOString() };
+      const review = reviewAssessment(assessment);
+      if (!meetsCompletion(assessment, review)) assessment.status = "draft";
+      const demoted =
+        assessment.status === "draft" && (before.demoted || before.assessment.status !== "draft");
+      autosave.submit(assessment);
+      entries.setState({ assessment, review, demoted });
+    },
+    showPhotos: (photos) => entries.setState({ assessment: { ...current(), photos } }),
+    flush: autosave.flush,
+    close: autosave.stop,
+  };
+}
