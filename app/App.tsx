@@ -1,0 +1,29 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { DialogHost } from "@/components/ui/DialogHost";
+import { ServicesContext } from "@/hooks/useServices";
+import { useStartup } from "@/hooks/useStartup";
+import { Navigator } from "./Navigator";
+import { StartupScreen } from "./StartupScreen";
+
+export function App(): ReactNode {
+  const startup = useStartup();
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar style="light" />
+        {startup.kind === "ready" ? (
+          <ServicesContext value={startup.services}>
+            <DialogHost>
+              <Navigator />
+            </DialogHost>
+          </ServicesContext>
+        ) : (
+          <StartupScreen startup={startup} />
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,74 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { DetailCards } from "@/components/detail/DetailCards";
+import { BottomBar } from "@/components/ui/BottomBar";
+import { Button } from "@/components/ui/Button";
+import { layout } from "@/components/ui/layout";
+import { Page } from "@/components/ui/Page";
+import { PendingScreen } from "@/components/ui/PendingScreen";
+import { Screen } from "@/components/ui/Screen";
+import { useAssessmentActions } from "@/hooks/useAssessmentActions";
+import { useStoredAssessment } from "@/hooks/useStoredAssessment";
+import type { Routes } from "@/types/navigation";
+import { listedName, statusLabel } from "@/utils/assessments";
+
+export function DetailScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<Routes, "Detail">): ReactNode {
+  const { id } = route.params;
+  const { assessment, failure } = useStoredAssessment(id, useIsFocused());
+  const { duplicate, remove } = useAssessmentActions();
+  const goBack = (): void => navigation.goBack();
+
+  if (!assessment) return <PendingScreen failure={failure} onBack={goBack} />;
+  return (
+    <Screen
+      title={listedName(assessment.name)}
+      subtitle={statusLabel(assessment.status)}
+      onBack={goBack}
+    >
+      <Page>
+        <DetailCards assessment={assessment} />
+        <View style={layout.wrap}>
+          <Button
+            testID="duplicate"
+            grow
+            icon="copy-outline"
+            label="Duplicate"
+            onPress={() => duplicate(id, (copyId) => navigation.replace("Editor", { id: copyId }))}
+          />
+          <Button
+            testID="delete"
+            grow
+            kind="dangerOutline"
+            icon="trash-outline"
+            label="Delete"
+            onPress={() => remove(assessment, goBack)}
+          />
+        </View>
+      </Page>
+      <BottomBar>
+        <View style={layout.wrap}>
+          <Button
+            testID="open-export"
+            grow
+            icon="share-outline"
+            label="Export"
+            onPress={() => navigation.navigate("Export", { ids: [id] })}
+          />
+          <Button
+            testID="edit"
+            grow
+            kind="primary"
+            icon="create-outline"
+            label="Edit"
+            onPress={() => navigation.navigate("Editor", { id })}
+          />
+        </View>
+      </BottomBar>
+    </Screen>
+  );
+}

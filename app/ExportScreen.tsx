@@ -1,0 +1,101 @@
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { BottomBar } from "@/components/ui/BottomBar";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { ChipGroup } from "@/components/ui/ChipGroup";
+import { layout } from "@/components/ui/layout";
+import { Notice } from "@/components/ui/Notice";
+import { Page } from "@/components/ui/Page";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { Screen } from "@/components/ui/Screen";
+import { Toggle } from "@/components/ui/Toggle";
+import { useExport } from "@/hooks/useExport";
+import { SHARE_WORDS } from "@/services/export/outbox";
+import type { ExportFormat } from "@/types/export";
+import type { Routes } from "@/types/navigation";
+import { countOf } from "@/utils/text";
+
+const FORMATS = [
+  { value: "json", label: "JSON" },
+  { value: "txt", label: "TXT" },
+  { value: "both", label: "Both" },
+] as const;
+
+export function ExportScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<Routes, "Export">): ReactNode {
+  const { ids } = route.params;
+  const { mailAvailable, progress, outcome, send } = useExport();
+  const [format, setFormat] = useState<ExportFormat>("both");
+  const [withPhotos, setWithPhotos] = useState(true);
+  const request = { ids, format, withPhotos };
+  const waiting = progress !== null || mailAvailable === undefined;
+
+  return (
+    <Screen
+      title="Export"
+      subtitle={countOf(ids.length, "assessment")}
+      onBack={() => navigation.goBack()}
+    >
+      <Page>
+        <Card
+          title="Files"
+          icon="documents"
+          subtitle="TXT opens in a spreadsheet. JSON is for programs."
+        >
+          <ChipGroup
+            name="format"
+            label="Format"
+            options={FORMATS}
+            value={format}
+            onChoose={setFormat}
+          />
+          <Toggle
+            testID="toggle-photos"
+            label="Include photos"
+            value={withPhotos}
+            onChange={setWithPhotos}
+          />
+        </Card>
+        {mailAvailable === false && <Notice kind="warning" text={SHARE_WORDS.noMail} />}
+        <Notice testID="export-done" kind="success" text={outcome?.done} />
+        <Notice testID="export-missing" kind="warning" text={outcome?.missing} />
+      </Page>
+      <BottomBar>
+        {progress && (
+          <View testID="export-progress" style={layout.stack}>
+            <AppText variant="note" tone="secondary">
+              {`${progress.label}: ${progress.done} of ${progress.total}`}
+            </AppText>
+            <ProgressBar percent={(100 * progress.done) / progress.total} />
+          </View>
+        )}
+        <View style={layout.wrap}>
+          {mailAvailable && (
+            <Button
+              testID="share-export"
+              grow
+              icon="share-outline"
+              label={SHARE_WORDS.action}
+              disabled={waiting}
+              onPress={() => send("share", request)}
+            />
+          )}
+          <Button
+            testID="send-export"
+            grow
+            kind="primary"
+            icon={mailAvailable ? "mail-outline" : "share-outline"}
+            label={mailAvailable ? "Send by mail" : SHARE_WORDS.action}
+            disabled={waiting}
+            onPress={() => send(mailAvailable ? "mail" : "share", request)}
+          />
+        </View>
+      </BottomBar>
+    </Screen>
+  );
+}

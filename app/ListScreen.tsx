@@ -1,0 +1,157 @@
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import { type ReactNode, useState } from "react";
+import { FlatList, View } from "react-native";
+import { ListFilters } from "@/components/list/ListFilters";
+import { SwipeRow } from "@/components/list/SwipeRow";
+import { BottomBar } from "@/components/ui/BottomBar";
+import { Button } from "@/components/ui/Button";
+import { EmptyState, Loading } from "@/components/ui/EmptyState";
+import { IconButton } from "@/components/ui/IconButton";
+import { layout } from "@/components/ui/layout";
+import { Notice } from "@/components/ui/Notice";
+import { Screen } from "@/components/ui/Screen";
+import { useAssessmentActions } from "@/hooks/useAssessmentActions";
+import { useCatalogue } from "@/hooks/useCatalogue";
+import { useSelection } from "@/hooks/useSelection";
+import { useServices } from "@/hooks/useServices";
+import type { Routes } from "@/types/navigation";
+import type { Category } from "@/types/scoring";
+import type { Summary } from "@/types/summary";
+import { filterSummaries } from "@/utils/summaries";
+import { countOf } from "@/utils/text";
+
+export function ListScreen({ navigation }: NativeStackScreenProps<Routes, "List">): ReactNode {
+  const { catalogue } = useServices();
+  const { summaries, whole, failure } = useCatalogue();
+  const { create, remove } = useAssessmentActions();
+  const { selected, select, toggle } = useSelection();
+  const [query, setQuery] = useState("");
+  const [category, setCategory] = useState<Category | null>(null);
+
+  const shown = filterSummaries(summaries, query, category);
+  const allSelected = shown.length > 0 && shown.every(({ id }) => selected?.has(id));
+  const selecting = selected !== null;
+
+  function clearFilters(): void {
+    setQuery("");
+    setCategory(null);
+  }
+
+  function openNew(id: string): void {
+    // Or the new draft would seem lost on the way back.
+    clearFilters();
+    navigation.navigate("Editor", { id });
+  }
+
+  const press = ({ id }: Summary): void =>
+    selecting ? toggle(id) : navigation.navigate("Detail", { id });
+
+  const empty =
+    summaries.length === 0 ? (
+      <EmptyState
+        icon="leaf-outline"
+        title="No assessments yet"
+        text="Tap New to rate your first forest edge. It needs no signal, and every entry is saved as you go."
+      />
+    ) : (
+      <EmptyState icon="search" title="No matches" text="No assessment has this name and category.">
+        <Button testID="clear-filters" label="Show all" onPress={clearFilters} />
+      </EmptyState>
+    );
+
+  const count = countOf(summaries.length, "assessment");
+  return (
+    <Screen
+      title={selected ? `${selected.size} selected` : "Forest edges"}
+      subtitle={
+        !whole
+          ? "Loading…"
+          : shown.length < summaries.length
+            ? `${shown.length} of ${count}`
+            : count
+      }
+      left={
+        summaries.length > 0 && (
+          <IconButton
+            testID="select-mode"
+            kind="header"
+            icon={selecting ? "close" : "checkbox-outline"}
+            label={selecting ? "Stop selecting" : "Select to export"}
+            onPress={() => select(selecting ? null : [])}
+          />
+        )
+      }
+      right={
+        <IconButton
+          testID="open-settings"
+          kind="header"
+          icon="settings-outline"
+          label="Settings"
+          onPress={() => navigation.navigate("Settings")}
+        />
+      }
+    >
+      {summaries.length > 0 && (
+        <ListFilters
+          query={query}
+          category={category}
+          onQuery={setQuery}
+          onCategory={setCategory}
+        />
+      )}
+      <FlatList
+        testID="assessment-list"
+        data={shown}
+        initialNumToRender={7}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListEmptyComponent={whole ? empty : failure ? null : <Loading />}
+        renderItem={({ item }) => (
+          <SwipeRow
+            summary={item}
+            selected={selected?.has(item.id)}
+            onPress={press}
+            onDelete={remove}
+          />
+        )}
+      />
+      <BottomBar>
+        <Notice kind="error" text={failure && `The list could not be read. ${failure}`} />
+        {failure && <Button label="Try again" onPress={catalogue.catchUp} />}
+        {selected ? (
+          <View style={layout.wrap}>
+            <Button
+              testID="select-all"
+              grow
+              label={allSelected ? "Select none" : "Select all"}
+              disabled={!whole}
+              onPress={() => select(allSelected ? [] : [...selected, ...shown.map(({ id }) => id)])}
+            />
+            <Button
+              testID="open-export"
+              grow
+              kind="primary"
+              icon="share-outline"
+              label="Export"
+              disabled={selected.size === 0}
+              onPress={() =>
+                navigation.navigate("Export", {
+                  ids: summaries.map(({ id }) => id).filter((id) => selected.has(id)),
+                })
+              }
+            />
+          </View>
+        ) : (
+          <Button
+            testID="new-assessment"
+            kind="primary"
+            icon="add"
+            label="New"
+            onPress={() => create(openNew)}
+          />
+        )}
+      </BottomBar>
+    </Screen>
+  );
+}

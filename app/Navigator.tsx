@@ -1,0 +1,27 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+import { useHousekeeping } from "@/hooks/useHousekeeping";
+import type { Routes } from "@/types/navigation";
+import { DetailScreen } from "./DetailScreen";
+import { EditorScreen } from "./EditorScreen";
+import { ExportScreen } from "./ExportScreen";
+import { ListScreen } from "./ListScreen";
+import { SettingsScreen } from "./SettingsScreen";
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function Navigator(): ReactNode {
+  useHousekeeping();
+  return (
+    <NavigationContainer documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="List" component={ListScreen} />
+        <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen name="Detail" component={DetailScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

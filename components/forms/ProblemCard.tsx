@@ -1,0 +1,103 @@
+import { memo, type ReactNode } from "react";
+import { Card } from "@/components/ui/Card";
+import { IconButton } from "@/components/ui/IconButton";
+import { Toggle } from "@/components/ui/Toggle";
+import { RANGES } from "@/constants/limits";
+import { useAsk } from "@/hooks/useDialog";
+import { useEditor, useEntries } from "@/hooks/useEditor";
+import type { ProblemSpecies } from "@/types/assessment";
+import { hasContent, readProblem } from "@/utils/problems";
+import { costOf } from "@/utils/scoring/score";
+import { countOf } from "@/utils/text";
+import { FormField } from "./FormField";
+import { NumberField } from "./NumberField";
+
+const EXTENT_STEP_M2 = 10;
+
+interface Props {
+  id: string;
+  index: number;
+}
+
+export const ProblemCard = memo(function ProblemCard({ id, index }: Props): ReactNode {
+  const editor = useEditor();
+  const ask = useAsk();
+  const row = useEntries(({ assessment }) => assessment.problemSpecies[index]);
+  const title = `Entry ${index + 1}`;
+
+  function change(part: Partial<ProblemSpecies>): void {
+    const rows = editor.current().problemSpecies;
+    editor.edit({ problemSpecies: rows.map((one) => (one.id === id ? { ...one, ...part } : one)) });
+  }
+
+  async function remove(): Promise<void> {
+    if (row && hasContent(row)) {
+      const answer = await ask({
+        title: "Remove this entry?",
+        message: `${row.name.trim() || title} is taken off the problem species.`,
+        confirm: "Remove",
+        cancel: "Keep",
+        destructive: true,
+      });
+      if (answer !== "confirm") return;
+    }
+    editor.edit({ problemSpecies: editor.current().problemSpecies.filter((one) => one.id !== id) });
+  }
+
+  if (!row) return null;
+  return (
+    <Card
+      title={title}
+      icon="bug"
+      subtitle={
+        hasContent(row)
+          ? `Costs ${countOf(costOf(readProblem(row)), "point")}`
+          : "Empty, so it does not count"
+      }
+      action={
+        <IconButton
+          testID="remove-problem"
+          kind="danger"
+          icon="trash-outline"
+          label={`Remove ${title}`}
+          onPress={remove}
+        />
+      }
+    >
+      <FormField
+        field={`${id}:name`}
+        name="problemName"
+        label="Species name"
+        autoCorrect={false}
+        next={`${id}:extentM2`}
+        value={row.name}
+        onChangeText={(name) => change({ name })}
+      />
+      <Toggle
+        testID="toggle-invasive"
+        label="Invasive non-native"
+        value={row.invasive}
+        onChange={(invasive) => change({ invasive })}
+      />
+      <NumberField
+        field={`${id}:extentM2`}
+        name="extentM2"
+        label="Extent"
+        range={RANGES.extent}
+        increment={EXTENT_STEP_M2}
+        next={`${id}:count`}
+        read={({ problemSpecies }) => problemSpecies[index]?.extentM2 ?? ""}
+        onChangeText={(extentM2) => change({ extentM2 })}
+      />
+      <NumberField
+        field={`${id}:count`}
+        name="count"
+        label="Count"
+        range={RANGES.count}
+        increment={1}
+        read={({ problemSpecies }) => problemSpecies[index]?.count ?? ""}
+        onChangeText={(count) => change({ count })}
+      />
+    </Card>
+  );
+});

@@ -1,0 +1,64 @@
+import { randomUUID } from "expo-crypto";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { layout } from "@/components/ui/layout";
+import { Notice } from "@/components/ui/Notice";
+import { LIMITS } from "@/constants/limits";
+import { PENALTY } from "@/constants/parameters";
+import { useEditor, useEntries } from "@/hooks/useEditor";
+import { penaltyText } from "@/utils/scoring/wording";
+import { ProblemCard } from "./ProblemCard";
+import { useFieldAnchor } from "./useFieldAnchor";
+
+const RULE =
+  `Each entry costs ${PENALTY.perEntry} point, and an invasive one over ${PENALTY.largeOverM2} m² ` +
+  `costs ${PENALTY.largeInvasive}. Together they cost at most ${PENALTY.cap}.`;
+
+export function ProblemSpeciesStep(): ReactNode {
+  const editor = useEditor();
+  const ids = useEntries(
+    useShallow(({ assessment }) => assessment.problemSpecies.map(({ id }) => id)),
+  );
+  const { blockRef } = useFieldAnchor("problemSpecies");
+  const [refused, setRefused] = useState(false);
+  const isFull = ids.length >= LIMITS.problemSpecies;
+
+  function addRow(): void {
+    setRefused(isFull);
+    if (isFull) return;
+    const row = { id: randomUUID(), name: "", invasive: false, extentM2: "", count: "" };
+    editor.edit({ problemSpecies: [...editor.current().problemSpecies, row] });
+    editor.goToField(`${row.id}:name`);
+  }
+
+  return (
+    <>
+      <View ref={blockRef} collapsable={false}>
+        <Card title="Problem species" icon="warning" subtitle={<Penalty />}>
+          <AppText tone="secondary">{RULE}</AppText>
+        </Card>
+      </View>
+      {ids.map((id, index) => (
+        <ProblemCard key={id} id={id} index={index} />
+      ))}
+      <View style={layout.stack}>
+        <Button testID="add-problem" icon="add" label="Add a problem species" onPress={addRow} />
+        {refused && isFull && (
+          <Notice
+            kind="error"
+            text={`An assessment holds at most ${LIMITS.problemSpecies} problem entries.`}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+function Penalty(): ReactNode {
+  const penalty = useEntries(({ review }) => review.score.penalty);
+  return penalty === 0 ? "No penalty" : `Penalty ${penaltyText(penalty)}`;
+}

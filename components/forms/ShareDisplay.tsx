@@ -1,0 +1,74 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { layout } from "@/components/ui/layout";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { Touchable } from "@/components/ui/Touchable";
+import { PARAMETERS } from "@/constants/parameters";
+import { colors, space } from "@/constants/theme";
+import { useEditor, useEntries } from "@/hooks/useEditor";
+import type { ShareField } from "@/types/assessment";
+import { BELT_NAMES, describeShare, explainEdgeLength, OTHER_BELT } from "@/utils/share";
+
+interface Props {
+  field: ShareField;
+  testID: string;
+}
+
+/** A length as a share of the edge, and which length the edge is taken from. */
+export function ShareDisplay({ field, testID }: Props): ReactNode {
+  const editor = useEditor();
+  const other = OTHER_BELT[field];
+  const percent = useEntries(({ review }) => review.score.shares[field] ?? 0);
+  const share = useEntries(({ review }) => describeShare(field, review));
+  const explanation = useEntries(({ review }) => explainEdgeLength(field, review));
+  const mayChange = useEntries(({ review: { input } }) => !!input[field] && input[other] === null);
+  return (
+    <View testID={testID} style={styles.share}>
+      <View aria-hidden style={styles.gauge}>
+        <ProgressBar percent={percent} />
+        <Marks field={field} />
+      </View>
+      {share && <AppText variant="label">{share}</AppText>}
+      <AppText variant="note" tone="secondary">
+        {explanation}
+      </AppText>
+      {mayChange && (
+        <Touchable
+          testID={`go-to-${other}`}
+          role="link"
+          style={layout.row}
+          onPress={() => editor.goToField(other)}
+        >
+          <AppText variant="label" tone="primary" style={[layout.shrink, styles.link]}>
+            {`Enter the ${BELT_NAMES[other]} length`}
+          </AppText>
+          <Icon name="arrow-forward" size={18} />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+function Marks({ field }: { field: ShareField }): ReactNode {
+  return PARAMETERS[field].bands
+    .slice(1)
+    .map(({ from }) => (
+      <View key={from} testID={`mark-${from}`} style={[styles.mark, { left: `${from}%` }]} />
+    ));
+}
+
+const styles = StyleSheet.create({
+  share: { gap: space.xs },
+  gauge: { paddingVertical: space.xs },
+  mark: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    width: 2,
+    marginLeft: -1,
+    backgroundColor: colors.ink,
+  },
+  link: { textDecorationLine: "underline" },
+});

@@ -1,0 +1,39 @@
+import { type ReactNode, useState } from "react";
+import { Keyboard } from "react-native";
+import { ShrubBeltGuide } from "@/components/guides/ShrubBeltGuide";
+import { Card } from "@/components/ui/Card";
+import { IconButton } from "@/components/ui/IconButton";
+import { BeltHints } from "./BeltHints";
+import { MeasureField } from "./MeasureField";
+import { Subtotal } from "./ParameterPoints";
+import { ShareDisplay } from "./ShareDisplay";
+import { ShrubBeltTools } from "./ShrubBeltTools";
+
+export function ShrubBeltCard(): ReactNode {
+  const [guideOpen, setGuideOpen] = useState(false);
+  return (
+    <Card
+      title="Shrub belt"
+      icon="leaf"
+      subtitle={<Subtotal of={["shrubBeltDepthM", "shrubBeltLengthM"]} />}
+      action={
+        <IconButton
+          testID="open-guide"
+          icon="book-outline"
+          label="How to measure the shrub belt"
+          onPress={() => {
+            Keyboard.dismiss();
+            setGuideOpen(true);
+          }}
+        />
+      }
+    >
+      <MeasureField field="shrubBeltDepthM" title="Depth" next="shrubBeltLengthM" />
+      <MeasureField field="shrubBeltLengthM" title="Length" next="herbFringeDepthM" />
+      <ShareDisplay field="shrubBeltLengthM" testID="shrub-share" />
+      <ShrubBeltTools />
+      <BeltHints belt="shrub" />
+      {guideOpen && <ShrubBeltGuide onClose={() => setGuideOpen(false)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+import { Card } from "@/components/ui/Card";
+import { ChoiceField } from "./ChoiceField";
+import { Subtotal } from "./ParameterPoints";
+import { WoodySpeciesField } from "./WoodySpeciesField";
+
+export function VegetationStep(): ReactNode {
+  return (
+    <Card
+      title="Vegetation"
+      icon="leaf"
+      subtitle={<Subtotal of={["foliageDensity", "woodySpecies", "floorDiversity"]} />}
+    >
+      <ChoiceField field="foliageDensity" help="Tap a choice again to clear it." />
+      <WoodySpeciesField />
+      <ChoiceField field="floorDiversity" help="The botanical diversity of the forest floor." />
+    </Card>
+  );
+}

@@ -1,0 +1,32 @@
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { layout } from "@/components/ui/layout";
+import { LiveBands, ParameterHeading } from "./ParameterPoints";
+import { SpeciesChips } from "./SpeciesChips";
+import { SpeciesPicker } from "./SpeciesPicker";
+import { useFieldAnchor } from "./useFieldAnchor";
+
+export function WoodySpeciesField(): ReactNode {
+  const [picking, setPicking] = useState(false);
+  const { blockRef } = useFieldAnchor("woodySpecies");
+  return (
+    <View ref={blockRef} collapsable={false} style={layout.stack}>
+      <ParameterHeading parameter="woodySpecies" />
+      <LiveBands parameter="woodySpecies" />
+      <Button
+        testID="open-species"
+        icon="add"
+        label="Add species"
+        onPress={() => setPicking(true)}
+      />
+      {picking ? (
+        <SpeciesPicker onClose={() => setPicking(false)} />
+      ) : (
+        <View style={layout.wrap}>
+          <SpeciesChips />
+        </View>
+      )}
+    </View>
+  );
+}

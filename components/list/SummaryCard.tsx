@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { CategoryChip } from "@/components/score/CategoryChip";
+import { AppText } from "@/components/ui/AppText";
+import { stripedCard } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { layout } from "@/components/ui/layout";
+import { PhotoThumb } from "@/components/ui/PhotoThumb";
+import { Touchable, type TouchableProps } from "@/components/ui/Touchable";
+import { categoryColors, colors, space } from "@/constants/theme";
+import type { Summary } from "@/types/summary";
+import { statusLabel } from "@/utils/assessments";
+import { displayDay } from "@/utils/dates";
+import { categoryLabel } from "@/utils/scoring/wording";
+
+interface Props extends TouchableProps {
+  summary: Summary;
+  /** Undefined outside the selection mode. */
+  selected?: boolean;
+}
+
+export function SummaryCard({ summary, selected, ...rest }: Props): ReactNode {
+  const { name, date, status, total, category, primaryPhoto } = summary;
+  const facts = `${displayDay(date)} · ${statusLabel(status)}`;
+  return (
+    <Touchable
+      testID="assessment-row"
+      role={selected === undefined ? "button" : "checkbox"}
+      aria-checked={selected}
+      aria-label={`${name}, ${facts}, ${total} points, ${categoryLabel(category)}`}
+      style={[
+        stripedCard,
+        styles.card,
+        { borderLeftColor: category ? categoryColors[category] : colors.divider },
+      ]}
+      {...rest}
+    >
+      {selected === undefined ? (
+        <PhotoThumb fileName={primaryPhoto} label={`Photo of ${name}`} style={styles.thumb} />
+      ) : (
+        <View style={[layout.centred, styles.thumb]}>
+          <Icon name={selected ? "checkbox" : "square-outline"} size={32} />
+        </View>
+      )}
+      <View style={styles.text}>
+        <AppText variant="label" numberOfLines={2}>
+          {name}
+        </AppText>
+        <AppText variant="note" tone="secondary">
+          {facts}
+        </AppText>
+        <View style={layout.row}>
+          <CategoryChip category={category} />
+        </View>
+      </View>
+      <AppText testID="row-total" variant="value" style={styles.total}>
+        {total}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", gap: 10 },
+  thumb: { width: 56, height: 56 },
+  text: { flex: 1, gap: space.xs / 2 },
+  total: { fontVariant: ["tabular-nums"] },
+});

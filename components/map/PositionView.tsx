@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { layout } from "@/components/ui/layout";
+import { useSetting } from "@/hooks/useServices";
+import type { Point, Position } from "@/types/assessment";
+import { displayPoint, readPoint } from "@/utils/coordinates";
+import { PinMap } from "./PinMap";
+
+interface Props {
+  position: Position;
+  /** Makes the pin draggable. */
+  onDrag?: (point: Point) => void;
+}
+
+function describeSource({ locationSource, accuracyM }: Position): string {
+  if (locationSource !== "gps") return "Set manually";
+  return accuracyM === null ? "GPS, accuracy unknown" : `GPS, accuracy ±${accuracyM} m`;
+}
+
+/** The coordinates in the format from Settings, and their map. Nothing without a valid pair. */
+export function PositionView({ position, onDrag }: Props): ReactNode {
+  const format = useSetting("coordFormat");
+  const point = readPoint(position);
+  if (!point) return null;
+  return (
+    <View style={layout.stack}>
+      <View>
+        <AppText testID="coordinates" variant="label" selectable>
+          {displayPoint(point, format)}
+        </AppText>
+        <AppText testID="position-source" variant="note" tone="secondary">
+          {describeSource(position)}
+        </AppText>
+      </View>
+      <PinMap
+        pin={{ ...point, accuracyM: position.accuracyM, draggable: !!onDrag }}
+        onDrag={onDrag}
+      />
+    </View>
+  );
+}

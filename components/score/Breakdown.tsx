@@ -1,0 +1,106 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText, type Tone } from "@/components/ui/AppText";
+import { layout } from "@/components/ui/layout";
+import { Notice } from "@/components/ui/Notice";
+import { Touchable } from "@/components/ui/Touchable";
+import { PARAMETER_KEYS, PARAMETERS } from "@/constants/parameters";
+import { colors, space, TOUCH_TARGET } from "@/constants/theme";
+import type { FieldId } from "@/types/assessment";
+import { stepOfField } from "@/utils/completion";
+import type { Review } from "@/utils/review";
+import { MAX_POINTS } from "@/utils/scoring/bands";
+import { describeValue, explainResult, penaltyText } from "@/utils/scoring/wording";
+import { countOf } from "@/utils/text";
+
+interface Props {
+  review: Review;
+  /** Makes each row a button. */
+  onPick?: (field: FieldId) => void;
+}
+
+/** Each parameter's value and points, the penalty, and why the result may differ from their sum. */
+export function Breakdown({ review, onPick }: Props): ReactNode {
+  const { score, errors, input } = review;
+  const invalidProblem = [...errors.keys()].find((field) => stepOfField(field) === 5);
+  const entries = countOf(input.problems.length, "entry", "entries");
+  return (
+    <View>
+      {explainResult(score).map((reason) => (
+        <View key={reason} style={styles.reason}>
+          <Notice kind="warning" text={reason} />
+        </View>
+      ))}
+      {PARAMETER_KEYS.map((key) => {
+        const value = describeValue(key, review);
+        return (
+          <Line
+            key={key}
+            field={key}
+            label={PARAMETERS[key].label}
+            value={value ?? (errors.has(key) ? "invalid" : "not entered")}
+            tone={value ? "secondary" : errors.has(key) ? "error" : "warning"}
+            points={`${score.points[key] ?? "–"} / ${MAX_POINTS[key]}`}
+            spokenPoints={`${score.points[key] ?? 0} of ${MAX_POINTS[key]} points`}
+            onPick={onPick}
+          />
+        );
+      })}
+      <Line
+        field="problemSpecies"
+        label="Problem species"
+        value={
+          input.problems.length === 0 ? "none" : invalidProblem ? `${entries}, invalid` : entries
+        }
+        tone={invalidProblem ? "error" : "secondary"}
+        points={penaltyText(score.penalty)}
+        spokenPoints={`a penalty of ${score.penalty}`}
+        onPick={onPick && ((field) => onPick(invalidProblem ?? field))}
+      />
+    </View>
+  );
+}
+
+interface LineProps extends Pick<Props, "onPick"> {
+  field: FieldId;
+  label: string;
+  value: string;
+  tone: Tone;
+  points: string;
+  spokenPoints: string;
+}
+
+function Line({ field, label, value, tone, points, spokenPoints, onPick }: LineProps): ReactNode {
+  const Box = onPick ? Touchable : View;
+  return (
+    <Box
+      testID={`${onPick ? "breakdown" : "detail"}-${field}`}
+      accessible
+      role={onPick ? "button" : "group"}
+      aria-label={`${label}: ${value}, ${spokenPoints}`}
+      style={[layout.row, styles.line]}
+      {...(onPick && { onPress: () => onPick(field) })}
+    >
+      <View style={[layout.fill, layout.spread]}>
+        <AppText>{label}</AppText>
+        <AppText variant="note" tone={tone}>
+          {value}
+        </AppText>
+      </View>
+      <AppText variant="label" style={styles.points}>
+        {points}
+      </AppText>
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  reason: { paddingBottom: space.sm },
+  line: {
+    minHeight: TOUCH_TARGET,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  points: { minWidth: 44, textAlign: "right" },
+});

@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { CATEGORY_LADDER } from "@/constants/categories";
+import { categoryColors, colors, radius } from "@/constants/theme";
+import type { Category } from "@/types/scoring";
+import { MAX_SCORE } from "@/utils/scoring/bands";
+
+const MARKER = 16;
+// Each possible total has a slot of equal width, so a marker never sits on a boundary.
+const SLOTS = MAX_SCORE + 1;
+
+const RUNGS = CATEGORY_LADDER.map(({ category, from }, index) => ({
+  category,
+  style: {
+    flex: (CATEGORY_LADDER[index + 1]?.from ?? SLOTS) - from,
+    backgroundColor: categoryColors[category],
+  },
+}));
+
+interface Props {
+  total: number;
+  category: Category | null;
+}
+
+/** The marker shows only while the total decides the category. */
+export function Ladder({ total, category }: Props): ReactNode {
+  return (
+    <View aria-hidden style={styles.ladder}>
+      <Rungs lit={category} />
+      {category !== null && category !== "not_present" && (
+        <View
+          testID="ladder-marker"
+          style={[styles.marker, { left: `${((total + 0.5) / SLOTS) * 100}%` }]}
+        />
+      )}
+    </View>
+  );
+}
+
+function Rungs({ lit }: { lit: Category | null }): ReactNode {
+  return RUNGS.map(({ category, style }) => (
+    <View key={category} style={[styles.rung, style, category !== lit && styles.unlit]} />
+  ));
+}
+
+const styles = StyleSheet.create({
+  ladder: { flex: 1, flexDirection: "row", alignItems: "center", gap: 2, minHeight: MARKER },
+  rung: { height: 8, borderRadius: radius.pill },
+  unlit: { opacity: 0.28 },
+  marker: {
+    position: "absolute",
+    width: MARKER,
+    height: MARKER,
+    marginLeft: -MARKER / 2,
+    borderRadius: radius.pill,
+    borderWidth: 3,
+    borderColor: colors.ink,
+    backgroundColor: colors.surface,
+  },
+});

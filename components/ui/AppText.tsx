@@ -1,0 +1,39 @@
+import mapValues from "lodash/mapValues";
+import { createContext, type ReactNode, use } from "react";
+import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
+import { colors, FRAME_TEXT_SCALE, textVariants } from "@/constants/theme";
+import { scaledFontSize } from "./textScale";
+
+type Variant = keyof typeof textVariants;
+export type Tone = keyof typeof colors;
+
+/** True inside parts that stay on screen and must leave the form its room. */
+export const InFrame = createContext(false);
+
+interface Props extends TextProps {
+  variant?: Variant;
+  tone?: Tone;
+}
+
+export function AppText({ variant = "body", tone = "ink", style, ...rest }: Props): ReactNode {
+  const inFrame = use(InFrame);
+  return (
+    <Text
+      maxFontSizeMultiplier={inFrame ? FRAME_TEXT_SCALE : undefined}
+      style={[(inFrame ? frameSizes : sizes)[variant], tones[tone], style]}
+      {...rest}
+    />
+  );
+}
+
+const sizesUpTo = (maxScale?: number): Record<Variant, TextStyle> =>
+  StyleSheet.create(
+    mapValues(textVariants, ({ fontSize, fontWeight }) => ({
+      fontSize: scaledFontSize(fontSize, maxScale),
+      fontWeight,
+    })),
+  );
+
+const sizes = sizesUpTo();
+const frameSizes = sizesUpTo(FRAME_TEXT_SCALE);
+const tones = StyleSheet.create(mapValues(colors, (color) => ({ color })));

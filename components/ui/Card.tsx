@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors, radius, shadows, space } from "@/constants/theme";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { layout } from "./layout";
+
+interface Props {
+  title: string;
+  icon: IconName;
+  subtitle?: ReactNode;
+  /** A button at the end of the title row. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+export function Card({ title, icon, subtitle, action, children }: Props): ReactNode {
+  return (
+    <View style={[stripedCard, styles.card]}>
+      <View style={layout.row}>
+        <View style={[layout.centred, styles.tile]}>
+          <Icon name={icon} size={20} tone="onPrimary" />
+        </View>
+        <View style={layout.fill}>
+          <AppText role="heading" aria-level={2} variant="title">
+            {title}
+          </AppText>
+          {subtitle !== undefined && (
+            <AppText variant="note" tone="secondary">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {action}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  striped: {
+    padding: space.md,
+    borderRadius: radius.card,
+    borderLeftWidth: 4,
+    borderLeftColor: colors.primary,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  card: { gap: space.md },
+  tile: {
+    width: 36,
+    height: 36,
+    marginRight: space.xs,
+    borderRadius: 10,
+    backgroundColor: colors.primary,
+  },
+});
+
+export const stripedCard = styles.striped;

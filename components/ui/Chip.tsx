@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { colors, radius, space } from "@/constants/theme";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { layout } from "./layout";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+interface Props extends TouchableProps {
+  label: string;
+  /** Smaller text after the label, such as its points. */
+  detail?: string;
+  /** Makes the chip one of a group to choose from. */
+  chosen?: boolean;
+  icon?: IconName;
+}
+
+export function Chip({ label, detail, chosen, icon, ...rest }: Props): ReactNode {
+  return (
+    <Touchable
+      role={chosen === undefined ? "button" : "radio"}
+      aria-checked={chosen}
+      style={[layout.row, styles.chip, chosen && styles.chosen]}
+      {...rest}
+    >
+      <AppText variant="label" tone={chosen ? "onPrimary" : "ink"} style={layout.shrink}>
+        {label}
+      </AppText>
+      {detail !== undefined && (
+        <AppText variant="caption" tone={chosen ? "onPrimaryMuted" : "secondary"}>
+          {detail}
+        </AppText>
+      )}
+      {icon && <Icon name={icon} size={20} tone="secondary" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    maxWidth: "100%",
+    justifyContent: "center",
+    paddingHorizontal: 14,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.surface,
+  },
+  chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
+});

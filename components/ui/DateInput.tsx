@@ -1,0 +1,57 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { type ReactNode, useState } from "react";
+import { Keyboard, Platform, View } from "react-native";
+import { colors } from "@/constants/theme";
+import { displayDay, fromDay, toDay } from "@/utils/dates";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { inputBox } from "./Input";
+import { layout } from "./layout";
+import { Sheet } from "./Sheet";
+import { Touchable } from "./Touchable";
+
+export interface DateInputProps {
+  day: string;
+  onChange: (day: string) => void;
+}
+
+export function DateInput({ day, onChange }: DateInputProps): ReactNode {
+  const [sheetOpen, setSheetOpen] = useState(false);
+  const picker = {
+    mode: "date",
+    value: fromDay(day),
+    onValueChange: (_event: unknown, date: Date) => onChange(toDay(date)),
+  } as const;
+
+  function open(): void {
+    Keyboard.dismiss();
+    if (Platform.OS === "android") DateTimePickerAndroid.open(picker);
+    else setSheetOpen(true);
+  }
+
+  return (
+    <View style={layout.row}>
+      <Touchable
+        testID="field-date"
+        aria-label={`Date, ${displayDay(day)}`}
+        style={inputBox}
+        onPress={open}
+      >
+        <AppText style={layout.fill}>{displayDay(day)}</AppText>
+        <Icon name="calendar-outline" />
+      </Touchable>
+      {sheetOpen && (
+        <Sheet label="Date" subtitle={displayDay(day)} onClose={() => setSheetOpen(false)}>
+          <View style={layout.centred}>
+            <DateTimePicker
+              {...picker}
+              display="inline"
+              themeVariant="light"
+              accentColor={colors.primary}
+            />
+          </View>
+        </Sheet>
+      )}
+    </View>
+  );
+}

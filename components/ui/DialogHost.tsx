@@ -1,0 +1,88 @@
+import { type ReactNode, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { colors, radius, space } from "@/constants/theme";
+import { type Answer, type Ask, DialogContext, type Question } from "@/hooks/useDialog";
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+import { layout } from "./layout";
+import { Overlay } from "./Sheet";
+
+interface OpenQuestion extends Question {
+  resolve: (answer: Answer) => void;
+}
+
+/** Shows the questions asked below it, one at a time. */
+export function DialogHost({ children }: { children: ReactNode }): ReactNode {
+  const [waiting, setWaiting] = useState<OpenQuestion[]>([]);
+  const ask: Ask = (question) =>
+    new Promise((resolve) => setWaiting((others) => [...others, { ...question, resolve }]));
+
+  const [first] = waiting;
+  return (
+    <DialogContext value={ask}>
+      {children}
+      {first && (
+        <Dialog
+          {...first}
+          resolve={(answer) => {
+            setWaiting((all) => all.filter((question) => question !== first));
+            first.resolve(answer);
+          }}
+        />
+      )}
+    </DialogContext>
+  );
+}
+
+function Dialog(question: OpenQuestion): ReactNode {
+  const { title, message, confirm, destructive, alternative, cancel, resolve } = question;
+  return (
+    <Overlay label={title} onClose={() => resolve("cancel")}>
+      <View testID="dialog" style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          <AppText tone="secondary">{message}</AppText>
+          <View style={layout.stack}>
+            {alternative && (
+              <Button
+                testID="alternative"
+                kind="primary"
+                label={alternative}
+                onPress={() => resolve("alternative")}
+              />
+            )}
+            <Button
+              testID="confirm"
+              kind={destructive ? "danger" : alternative ? "outline" : "primary"}
+              label={confirm}
+              onPress={() => resolve("confirm")}
+            />
+            {cancel && (
+              <Button
+                testID="cancel"
+                kind="soft"
+                label={cancel}
+                onPress={() => resolve("cancel")}
+              />
+            )}
+          </View>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: "center",
+    width: "90%",
+    maxWidth: 380,
+    maxHeight: "90%",
+    marginVertical: "auto",
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { padding: space.xl, gap: space.lg },
+});

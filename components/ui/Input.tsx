@@ -1,0 +1,125 @@
+import { type ReactNode, type Ref, useState } from "react";
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { LIMITS } from "@/constants/limits";
+import { colors, radius, space, textVariants, TOUCH_TARGET } from "@/constants/theme";
+import { exceedsLimit } from "@/utils/text";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { layout } from "./layout";
+import { Notice } from "./Notice";
+import { scaledFontSize } from "./textScale";
+
+export interface InputProps extends Omit<TextInputProps, "style" | "value"> {
+  /** Gives the test ids field-<name> and error-<name>. */
+  name: string;
+  /** For screen readers. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  error?: string | null;
+  limit?: number;
+  /** Makes it a number field, even when empty. */
+  unit?: string;
+  icon?: IconName;
+  /** Buttons on either side. */
+  before?: ReactNode;
+  after?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** Every text and number input: its box, its limit and its error. */
+export function Input(props: InputProps): ReactNode {
+  const { name, label, error, limit, unit, icon, before, after, onChangeText, ...rest } = props;
+  const [focused, setFocused] = useState(false);
+  const [refused, setRefused] = useState(false);
+  const most = limit ?? LIMITS.lineCharacters;
+  const message = refused ? `That is too long: at most ${most} characters fit here.` : error;
+  const isNumber = unit !== undefined;
+
+  function accept(text: string): void {
+    const tooLong = exceedsLimit(text, most);
+    setRefused(tooLong);
+    // A NUL cannot be seen, and SQLite would cut the text at it.
+    if (!tooLong) onChangeText(text.replaceAll("\0", ""));
+  }
+
+  return (
+    <View style={layout.stack}>
+      <View style={styles.row}>
+        {before}
+        <View style={[inputBox, focused && styles.focused, !!message && styles.invalid]}>
+          {icon && <Icon name={icon} size={20} tone="secondary" />}
+          <TextInput
+            testID={`field-${name}`}
+            aria-label={unit ? `${label}, in ${UNIT_NAMES[unit]}` : label}
+            aria-invalid={!!error}
+            placeholderTextColor={colors.inputBorder}
+            autoComplete="off"
+            {...(isNumber && NUMBER_KEYBOARD)}
+            {...rest}
+            style={[styles.input, isNumber && styles.number, rest.multiline && styles.multiline]}
+            onChangeText={accept}
+            onFocus={(event) => {
+              setFocused(true);
+              rest.onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setFocused(false);
+              rest.onBlur?.(event);
+            }}
+          />
+          {!!unit && (
+            <AppText aria-hidden tone="secondary">
+              {unit}
+            </AppText>
+          )}
+        </View>
+        {after}
+      </View>
+      {!!message && <Notice testID={`error-${name}`} kind="error" text={message} />}
+    </View>
+  );
+}
+
+const UNIT_NAMES: Record<string, string> = { m: "metres", "m²": "square metres", "°": "degrees" };
+
+const NUMBER_KEYBOARD: TextInputProps = {
+  // A phone's browser shows no decimal sign for "numeric".
+  keyboardType: Platform.OS === "web" ? "decimal-pad" : "numeric",
+  returnKeyType: "done",
+  autoCorrect: false,
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: space.sm },
+  box: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radius.control,
+    backgroundColor: colors.inputFill,
+  },
+  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1.5px ${colors.primary}` },
+  invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 0,
+    paddingVertical: space.xs,
+    color: colors.ink,
+    fontSize: scaledFontSize(textVariants.body.fontSize),
+    // The box shows the focus.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  number: { ...textVariants.value, fontSize: scaledFontSize(textVariants.value.fontSize) },
+  multiline: { height: 132, paddingVertical: space.md, textAlignVertical: "top" },
+});
+
+export const inputBox = styles.box;

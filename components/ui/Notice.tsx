@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors, radius, space } from "@/constants/theme";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { layout } from "./layout";
+
+const KINDS = {
+  error: { icon: "alert-circle", tone: "error" },
+  warning: { icon: "information-circle", tone: "warning" },
+  success: { icon: "checkmark-circle", tone: "primary" },
+} as const;
+
+interface Props {
+  kind: keyof typeof KINDS;
+  /** Nothing is drawn without one. */
+  text: string | null | undefined;
+  testID?: string;
+}
+
+export function Notice({ kind, text, testID }: Props): ReactNode {
+  if (!text) return null;
+  const { icon, tone } = KINDS[kind];
+  return (
+    <View role="alert" aria-live="polite" style={[layout.row, styles.notice, styles[kind]]}>
+      <Icon name={icon} size={20} tone={tone} />
+      <AppText testID={testID} variant="note" tone={tone} style={layout.fill}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: space.sm, borderRadius: radius.band },
+  error: { backgroundColor: colors.errorFill },
+  warning: { backgroundColor: colors.warningFill },
+  success: { backgroundColor: colors.tint },
+});

@@ -1,0 +1,60 @@
+import { Image } from "expo-image";
+import { type ReactNode, useState } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { colors, radius } from "@/constants/theme";
+import { usePhotoUri } from "@/hooks/usePhotoUri";
+import { Icon } from "./Icon";
+import { layout } from "./layout";
+
+interface Props {
+  /** Null draws an empty frame. */
+  fileName: string | null;
+  label: string;
+  style: StyleProp<ViewStyle>;
+}
+
+export function PhotoThumb({ fileName, label, style }: Props): ReactNode {
+  return (
+    <View style={[layout.centred, styles.frame, style]}>
+      {fileName ? (
+        <StoredPhoto key={fileName} fileName={fileName} label={label} />
+      ) : (
+        <Icon name="image-outline" size={26} />
+      )}
+    </View>
+  );
+}
+
+function StoredPhoto({ fileName, label }: { fileName: string; label: string }): ReactNode {
+  const uri = usePhotoUri(fileName);
+  const [unreadable, setUnreadable] = useState(false);
+  if (uri === undefined) return null;
+  if (uri === null || unreadable) {
+    return (
+      <View
+        testID="photo-missing"
+        accessible
+        role="img"
+        aria-label={`${label}: its file is missing`}
+      >
+        <Icon name="alert-circle-outline" size={26} tone="warning" />
+      </View>
+    );
+  }
+  return (
+    <View testID="photo-thumb" style={StyleSheet.absoluteFill}>
+      {/* Not cached on disk: a deleted photo must leave no copy behind. */}
+      <Image
+        source={{ uri }}
+        alt={label}
+        cachePolicy="memory"
+        style={layout.fill}
+        onError={() => setUnreadable(true)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: "hidden", borderRadius: radius.control, backgroundColor: colors.tint },
+});

@@ -1,0 +1,47 @@
+import { useRef } from "react";
+import { createAssessment, deleteAssessment, duplicateAssessment } from "@/services/assessments";
+import { listedName } from "@/utils/assessments";
+import { useAsk, useAttempt } from "./useDialog";
+import { useServices } from "./useServices";
+
+/** Each calls `then` only if it worked, and otherwise shows why not. */
+export interface AssessmentActions {
+  create(then: (id: string) => void): Promise<void>;
+  duplicate(id: string, then: (copyId: string) => void): Promise<void>;
+  remove(assessment: { id: string; name: string }, then?: () => void): Promise<void>;
+}
+
+export function useAssessmentActions(): AssessmentActions {
+  const { database, settings } = useServices();
+  const ask = useAsk();
+  const attempt = useAttempt();
+  const busy = useRef(false);
+
+  // A glove often taps twice.
+  async function once(failureTitle: string, work: () => Promise<unknown>): Promise<void> {
+    if (busy.current) return;
+    busy.current = true;
+    await attempt(failureTitle, work);
+    busy.current = false;
+  }
+
+  return {
+    create: (then) =>
+      once("No assessment was created", () =>
+        createAssessment(database, settings.getState().observerDefault).then(then),
+      ),
+    duplicate: (id, then) =>
+      once("No copy was made", () => duplicateAssessment(database, id).then(then)),
+    remove: ({ id, name }, then) =>
+      once("The assessment was not deleted", async () => {
+        const answer = await ask({
+          title: "Delete this assessment?",
+          message: `“${listedName(name)}” and its photos are deleted for good.`,
+          confirm: "Delete",
+          cancel: "Keep",
+          destructive: true,
+        });
+        if (answer === "confirm") await deleteAssessment(database, id).then(then);
+      }),
+  };
+}

@@ -1,0 +1,20 @@
+import * as Haptics from "expo-haptics";
+import noop from "lodash/noop";
+import { useEffect } from "react";
+import { announce } from "@/services/announce";
+import { MAX_SCORE } from "@/utils/scoring/bands";
+import { categoryLabel } from "@/utils/scoring/wording";
+import type { Editor } from "./useEditor";
+
+/** A change of category can be felt and heard, for those who are not looking at the bar. */
+export function useCategoryFeedback({ entries }: Editor): void {
+  useEffect(
+    () =>
+      entries.subscribe(({ review: { score } }, before) => {
+        if (score.category === before.review.score.category) return;
+        Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light).catch(noop);
+        announce(`${categoryLabel(score.category)}, ${score.total} of ${MAX_SCORE} points`);
+      }),
+    [entries],
+  );
+}

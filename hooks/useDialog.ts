@@ -1,0 +1,35 @@
+import { createContext, use } from "react";
+import { describeFailure } from "@/utils/failures";
+
+export interface Question {
+  title: string;
+  message: string;
+  confirm: string;
+  /** Confirming loses something. */
+  destructive?: boolean;
+  /** A second way on, beside confirming. */
+  alternative?: string;
+  cancel?: string;
+}
+
+export type Answer = "confirm" | "alternative" | "cancel";
+export type Ask = (question: Question) => Promise<Answer>;
+
+export const DialogContext = createContext<Ask>(() => {
+  throw new Error("A dialog needs a DialogHost above it");
+});
+
+export const useAsk = (): Ask => use(DialogContext);
+
+/** Runs work. If it fails, a dialog with the given title names the cause. */
+export function useAttempt(): (
+  failureTitle: string,
+  work: () => Promise<unknown>,
+) => Promise<void> {
+  const ask = useAsk();
+  return async (title, work) => {
+    await work().catch((failure: unknown) => {
+      void ask({ title, message: describeFailure(failure), confirm: "OK" });
+    });
+  };
+}

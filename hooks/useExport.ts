@@ -1,0 +1,86 @@
+import { getLocales } from "expo-localization";
+import sumBy from "lodash/sumBy";
+import throttle from "lodash/throttle";
+import uniq from "lodash/uniq";
+import { useEffect, useState } from "react";
+import { LIMITS } from "@/constants/limits";
+import { canMail, SHARE_WORDS } from "@/services/export/outbox";
+import { type ExportRequest, type PreparedExport, prepareExport } from "@/services/export/prepare";
+import { type Channel, sendExport } from "@/services/export/send";
+import type { ExportFile, Progress } from "@/types/export";
+import { countOf } from "@/utils/text";
+import { useAsk, useAttempt } from "./useDialog";
+import { useServices } from "./useServices";
+
+const PROGRESS_GAP_MS = 100;
+const NAMED_EDGES = 5;
+// Android reports "sent" even when the mail was cancelled, so this claims nothing.
+const MAIL_DONE = "The export was passed to your mail app. Check there that it went out.";
+
+export interface Exporter {
+  /** Undefined until the phone has answered. */
+  mailAvailable: boolean | undefined;
+  progress: Progress | null;
+  outcome: { done: string; missing: string | null } | null;
+  send(channel: Channel, request: Omit<ExportRequest, "decimalSign">): Promise<void>;
+}
+
+// Rounded up, so that a size over the limit never reads as the limit.
+const megabytes = (bytes: number): string => `${Math.ceil(bytes / 100_000) / 10} MB`;
+
+function describeMissing(edges: string[]): string | null {
+  if (edges.length === 0) return null;
+  const names = uniq(edges);
+  const listed = names.slice(0, NAMED_EDGES).join(", ") + (names.length > NAMED_EDGES ? ", …" : "");
+  return `${countOf(edges.length, "photo file is", "photo files are")} missing and left out: ${listed}.`;
+}
+
+export function useExport(): Exporter {
+  const { database } = useServices();
+  const ask = useAsk();
+  const attempt = useAttempt();
+  const [mailAvailable, setMailAvailable] = useState<boolean>();
+  const [progress, setProgress] = useState<Progress | null>(null);
+  const [outcome, setOutcome] = useState<Exporter["outcome"]>(null);
+
+  useEffect(() => void canMail().then(setMailAvailable, () => setMailAvailable(false)), []);
+
+  /** The files to send, after a warning if they are too large for a mail. Null if cancelled. */
+  async function settleSize({
+    dataFiles,
+    photoFiles,
+  }: PreparedExport): Promise<ExportFile[] | null> {
+    const files = [...dataFiles, ...photoFiles];
+    const bytes = sumBy(files, "size");
+    if (bytes <= LIMITS.mailBytes) return files;
+    const hasPhotos = photoFiles.length > 0;
+    const answer = await ask({
+      title: `This export is ${megabytes(bytes)}`,
+      message:
+        `Many mail services refuse more than ${megabytes(LIMITS.mailBytes)}.` +
+        (hasPhotos ? ` Without photos it is ${megabytes(sumBy(dataFiles, "size"))}.` : ""),
+      alternative: hasPhotos ? "Export without photos" : undefined,
+      confirm: "Export anyway",
+      cancel: "Cancel",
+    });
+    return { confirm: files, alternative: dataFiles, cancel: null }[answer];
+  }
+
+  async function send(...[channel, request]: Parameters<Exporter["send"]>): Promise<void> {
+    const report = throttle(setProgress, PROGRESS_GAP_MS);
+    setOutcome(null);
+    await attempt("The export failed", async () => {
+      const decimalSign = getLocales()[0].decimalSeparator ?? ".";
+      const prepared = await prepareExport(database, { ...request, decimalSign }, report);
+      const files = await settleSize(prepared);
+      if (!files) return;
+      await sendExport(channel, prepared.name, files, report);
+      const done = channel === "mail" ? MAIL_DONE : SHARE_WORDS.done;
+      setOutcome({ done, missing: describeMissing(prepared.missingPhotos) });
+    });
+    report.cancel();
+    setProgress(null);
+  }
+
+  return { mailAvailable, progress, outcome, send };
+}

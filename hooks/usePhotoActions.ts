@@ -1,0 +1,66 @@
+import noop from "lodash/noop";
+import { useEffect, useState } from "react";
+import { attachPhoto, makePrimary, removePhoto } from "@/services/photos/album";
+import {
+  choosePhoto,
+  isCameraDenied,
+  type PhotoSource,
+  requestCamera,
+} from "@/services/photos/picker";
+import type { Photo } from "@/types/assessment";
+import { useAsk, useAttempt } from "./useDialog";
+import { useEditor } from "./useEditor";
+import { useServices } from "./useServices";
+
+export interface PhotoActions {
+  storing: boolean;
+  cameraDenied: boolean;
+  add(source: PhotoSource): Promise<void>;
+  remove(photo: Photo): Promise<void>;
+  choosePrimary(photo: Photo): Promise<void>;
+}
+
+export function usePhotoActions(): PhotoActions {
+  const { database, settings } = useServices();
+  const editor = useEditor();
+  const ask = useAsk();
+  const attempt = useAttempt();
+  const [storing, setStoring] = useState(false);
+  const [cameraDenied, setCameraDenied] = useState(false);
+  const { id } = editor.current();
+
+  useEffect(() => void isCameraDenied().then(setCameraDenied, noop), []);
+
+  return {
+    storing,
+    cameraDenied,
+    async add(source) {
+      await attempt("The photo was not added", async () => {
+        if (source === "camera" && !(await requestCamera())) return setCameraDenied(true);
+        await editor.flush();
+        const uri = await choosePhoto(database, id, source);
+        if (!uri) return;
+        setStoring(true);
+        editor.showPhotos(await attachPhoto(database, id, uri, settings.getState().photoQuality));
+      });
+      setStoring(false);
+    },
+    async remove(photo) {
+      const answer = await ask({
+        title: "Remove this photo?",
+        message: "It is deleted from this assessment for good.",
+        confirm: "Remove",
+        cancel: "Keep",
+        destructive: true,
+      });
+      if (answer !== "confirm") return;
+      await attempt("The photo was not removed", async () =>
+        editor.showPhotos(await removePhoto(database, id, photo)),
+      );
+    },
+    choosePrimary: (photo) =>
+      attempt("The primary photo was not changed", async () =>
+        editor.showPhotos(await makePrimary(database, id, photo)),
+      ),
+  };
+}

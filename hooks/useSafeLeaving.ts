@@ -1,0 +1,45 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
+import { AppState } from "react-native";
+import { askBeforeClosing } from "@/services/closeGuard";
+import { useAsk } from "./useDialog";
+import type { Editor } from "./useEditor";
+
+/** Leaving the Editor or the app flushes. If that fails, leaving asks first. */
+export function useSafeLeaving(editor: Editor): void {
+  const navigation = useNavigation();
+  const ask = useAsk();
+  const leaving = useRef(false);
+
+  async function mayLeave(): Promise<boolean> {
+    if (await editor.flush()) return true;
+    const state = editor.saveState.getState();
+    const answer = await ask({
+      title: "Leave without saving?",
+      message: `Your latest changes are not saved. ${state.kind === "failed" ? state.cause : ""} If you stay, the app keeps trying.`,
+      alternative: "Stay",
+      confirm: "Leave and lose changes",
+      destructive: true,
+    });
+    return answer === "confirm";
+  }
+
+  usePreventRemove(true, async ({ data }) => {
+    if (leaving.current) return;
+    leaving.current = true;
+    if (await mayLeave()) navigation.dispatch(data.action);
+    leaving.current = false;
+  });
+
+  useEffect(() => {
+    // Android stops timers in the background, so a waiting retry would never run.
+    const appState = AppState.addEventListener("change", () => void editor.flush());
+    const stopAsking = askBeforeClosing(() => editor.saveState.getState().kind !== "saved");
+    return () => {
+      appState.remove();
+      stopAsking();
+      editor.position.cancel();
+      editor.close();
+    };
+  }, [editor]);
+}

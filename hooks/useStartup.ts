@@ -1,0 +1,19 @@
+import { useEffect, useState } from "react";
+import { type Services, startServices } from "@/services/startup";
+import { describeFailure } from "@/utils/failures";
+
+export type Startup =
+  | { kind: "starting" | "openElsewhere" }
+  | { kind: "failed"; cause: string }
+  | { kind: "ready"; services: Services };
+
+export function useStartup(): Startup {
+  const [startup, setStartup] = useState<Startup>({ kind: "starting" });
+  useEffect(() => {
+    startServices(() => setStartup({ kind: "openElsewhere" })).then(
+      (services) => setStartup({ kind: "ready", services }),
+      (failure: unknown) => setStartup({ kind: "failed", cause: describeFailure(failure) }),
+    );
+  }, []);
+  return startup;
+}
