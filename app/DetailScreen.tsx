@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { DetailCards } from "@/components/detail/DetailCards";
 import { BottomBar } from "@/components/ui/BottomBar";
 import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
 import { layout } from "@/components/ui/layout";
 import { Page } from "@/components/ui/Page";
 import { PendingScreen } from "@/components/ui/PendingScreen";
@@ -29,33 +30,31 @@ export function DetailScreen({
       title={listedName(assessment.name)}
       subtitle={statusLabel(assessment.status)}
       onBack={goBack}
+      right={
+        <IconButton
+          testID="delete"
+          kind="header"
+          icon="trash-outline"
+          label="Delete"
+          onPress={() => remove(assessment, goBack)}
+        />
+      }
     >
       <Page>
         <DetailCards assessment={assessment} />
-        <View style={layout.wrap}>
-          <Button
-            testID="duplicate"
-            grow
-            icon="copy-outline"
-            label="Duplicate"
-            onPress={() => duplicate(id, (copyId) => navigation.replace("Editor", { id: copyId }))}
-          />
-          <Button
-            testID="delete"
-            grow
-            kind="dangerOutline"
-            icon="trash-outline"
-            label="Delete"
-            onPress={() => remove(assessment, goBack)}
-          />
-        </View>
       </Page>
       <BottomBar>
         <View style={layout.wrap}>
           <Button
+            testID="duplicate"
+            grow
+            label="Duplicate"
+            onPress={() => duplicate(id, (copyId) => navigation.replace("Editor", { id: copyId }))}
+          />
+          <Button
             testID="open-export"
             grow
-            icon="share-outline"
+
             label="Export"
             onPress={() => navigation.navigate("Export", { ids: [id] })}
           />

@@ -86,7 +86,7 @@ function EditorLayout({ onBack, onCompleted }: Exits): ReactNode {
   return (
     <Screen
       title={<EdgeName />}
-      subtitle={<EdgeStatus prefix={wide ? "" : `${STEP_NAMES[step].short} · `} />}
+      subtitle={<EdgeStatus prefix={wide ? "" : `${STEP_NAMES[step]} · `} />}
       onBack={onBack}
       onLayout={({ nativeEvent: { layout } }) => setCramped(layout.height < ROOMY_HEIGHT * scale)}
     >

@@ -54,7 +54,7 @@ export const TOUCH_TARGET = 48;
 export const MAX_CONTENT_WIDTH = 640;
 
 export const textVariants = {
-  display: { fontSize: 30, fontWeight: "800" },
+  display: { fontSize: 28, fontWeight: "800" },
   value: { fontSize: 20, fontWeight: "700" },
   title: { fontSize: 18, fontWeight: "700" },
   label: { fontSize: 16, fontWeight: "600" },

@@ -1,9 +1,11 @@
 import * as Location from "expo-location";
+import { Platform } from "react-native";
 import type { Point } from "@/types/assessment";
 
 const TIME_LIMIT_MS = 30_000;
-// A fix may be this much older than the tap, and no more: the assessor has walked since.
-const FRESH_MS = 5000;
+// A fix may be this much older than the tap: the assessor has walked since. A browser that is
+// denied its cache vouches for the position, but may stamp it with the time it last changed.
+const FRESH_MS = Platform.OS === "web" ? 45_000 : 5000;
 const PAUSE_MS = 1000;
 
 export type PositionFailure = "denied" | "switchedOff" | "timeout";

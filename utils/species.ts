@@ -1,3 +1,4 @@
+import groupBy from "lodash/groupBy";
 import { LIMITS } from "@/constants/limits";
 import type { SpeciesCandidate, SpeciesName, SpeciesRef } from "@/types/assessment";
 import { foldText, tidySpaces } from "./text";
@@ -21,17 +22,27 @@ export const indexSpecies = (list: readonly SpeciesRef[]): IndexedSpecies[] =>
     words: ` ${foldText(`${species.scientificName} ${species.commonName}`).replace(/-/g, " ")}`,
   }));
 
-/** Finds every typed word in either name, so "cor ave" is hazel. Word starts come first. */
-export function searchSpecies(index: readonly IndexedSpecies[], query: string): IndexedSpecies[] {
+/** The species with every typed word in a name: exact names, word starts, then the rest. */
+function matchesByRank(index: readonly IndexedSpecies[], query: string): IndexedSpecies[][] {
   const terms = foldText(query).split(" ");
   const termKeys = terms.map(speciesKey);
   const rank = ({ keys, words }: IndexedSpecies): number => {
     if (keys.includes(termKeys.join(""))) return 0;
     return terms.every((term) => words.includes(` ${term}`)) ? 1 : 2;
   };
-  return index
-    .filter(({ keys }) => termKeys.every((term) => keys.some((key) => key.includes(term))))
-    .sort((a, b) => rank(a) - rank(b));
+  const matches = index.filter(({ keys }) =>
+    termKeys.every((term) => keys.some((key) => key.includes(term))),
+  );
+  return Object.values(groupBy(matches, rank));
+}
+
+export const searchSpecies = (index: readonly IndexedSpecies[], query: string): IndexedSpecies[] =>
+  matchesByRank(index, query).flat();
+
+/** The one species that fits better than all others, as hazel does for "cor ave". */
+export function clearMatch(index: readonly IndexedSpecies[], query: string): IndexedSpecies | null {
+  const [best = []] = matchesByRank(index, query);
+  return best.length === 1 ? (best[0] ?? null) : null;
 }
 
 /** A name that equals a bundled scientific or common name is that species. */

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { InFrame } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Chip } from "@/components/ui/Chip";
@@ -8,6 +9,7 @@ import { layout } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
 import { PhotoThumb } from "@/components/ui/PhotoThumb";
 import { LIMITS } from "@/constants/limits";
+import { space } from "@/constants/theme";
 import { useEntries } from "@/hooks/useEditor";
 import { usePhotoActions } from "@/hooks/usePhotoActions";
 
@@ -22,22 +24,24 @@ export function PhotoCard(): ReactNode {
       {photos.map((photo, index) => (
         <View key={photo.id} style={layout.row}>
           <PhotoThumb fileName={photo.fileName} label={`Photo ${index + 1}`} style={styles.thumb} />
-          <View style={[layout.fill, styles.primary]}>
-            <Chip
-              testID="make-primary"
-              label="Primary"
-              aria-label={`Photo ${index + 1} is primary`}
-              chosen={photo.isPrimary}
-              onPress={() => choosePrimary(photo)}
+          <View style={[layout.fill, layout.spread, styles.actions]}>
+            <InFrame value>
+              <Chip
+                testID="make-primary"
+                label="Primary"
+                aria-label={`Photo ${index + 1} is primary`}
+                chosen={photo.isPrimary}
+                onPress={() => choosePrimary(photo)}
+              />
+            </InFrame>
+            <IconButton
+              testID="remove-photo"
+              kind="danger"
+              icon="trash-outline"
+              label={`Remove photo ${index + 1}`}
+              onPress={() => remove(photo)}
             />
           </View>
-          <IconButton
-            testID="remove-photo"
-            kind="danger"
-            icon="trash-outline"
-            label={`Remove photo ${index + 1}`}
-            onPress={() => remove(photo)}
-          />
         </View>
       ))}
       {cameraDenied && <Notice kind="warning" text={CAMERA_DENIED} />}
@@ -75,5 +79,5 @@ export function PhotoCard(): ReactNode {
 
 const styles = StyleSheet.create({
   thumb: { width: 90, height: 90 },
-  primary: { alignItems: "flex-start" },
+  actions: { rowGap: space.sm },
 });

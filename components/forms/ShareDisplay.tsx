@@ -11,6 +11,9 @@ import { useEditor, useEntries } from "@/hooks/useEditor";
 import type { ShareField } from "@/types/assessment";
 import { BELT_NAMES, describeShare, explainEdgeLength, OTHER_BELT } from "@/utils/share";
 
+// The width that each mark has for its label.
+const MARK_PERCENT = 30;
+
 interface Props {
   field: ShareField;
   testID: string;
@@ -28,7 +31,9 @@ export function ShareDisplay({ field, testID }: Props): ReactNode {
     <View testID={testID} style={styles.share}>
       <View aria-hidden style={styles.gauge}>
         <ProgressBar percent={percent} />
-        <Marks field={field} />
+        <View style={styles.marks}>
+          <Marks field={field} />
+        </View>
       </View>
       {share && <AppText variant="label">{share}</AppText>}
       <AppText variant="note" tone="secondary">
@@ -37,7 +42,6 @@ export function ShareDisplay({ field, testID }: Props): ReactNode {
       {mayChange && (
         <Touchable
           testID={`go-to-${other}`}
-          role="link"
           style={layout.row}
           onPress={() => editor.goToField(other)}
         >
@@ -52,23 +56,19 @@ export function ShareDisplay({ field, testID }: Props): ReactNode {
 }
 
 function Marks({ field }: { field: ShareField }): ReactNode {
-  return PARAMETERS[field].bands
-    .slice(1)
-    .map(({ from }) => (
-      <View key={from} testID={`mark-${from}`} style={[styles.mark, { left: `${from}%` }]} />
-    ));
+  return PARAMETERS[field].bands.slice(1).map(({ from }) => (
+    <View key={from} style={[styles.mark, { left: `${from - MARK_PERCENT / 2}%` }]}>
+      <View style={styles.tick} />
+      <AppText variant="caption" tone="secondary">{`${from} %`}</AppText>
+    </View>
+  ));
 }
 
 const styles = StyleSheet.create({
   share: { gap: space.xs },
-  gauge: { paddingVertical: space.xs },
-  mark: {
-    position: "absolute",
-    top: 0,
-    bottom: 0,
-    width: 2,
-    marginLeft: -1,
-    backgroundColor: colors.ink,
-  },
+  gauge: { paddingTop: space.xs },
+  marks: { flexDirection: "row", marginTop: -16 },
+  mark: { alignItems: "center", width: `${MARK_PERCENT}%`, marginRight: `${-MARK_PERCENT}%` },
+  tick: { width: 2, height: 20, backgroundColor: colors.ink },
   link: { textDecorationLine: "underline" },
 });

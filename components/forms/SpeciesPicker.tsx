@@ -13,7 +13,7 @@ import { useServices } from "@/hooks/useServices";
 import { useSpeciesLookup } from "@/hooks/useSpeciesLookup";
 import { useWoodySpecies } from "@/hooks/useWoodySpecies";
 import type { SpeciesCandidate } from "@/types/assessment";
-import { identifySpecies, searchSpecies, speciesKey } from "@/utils/species";
+import { clearMatch, identifySpecies, searchSpecies, speciesKey } from "@/utils/species";
 import { isBlank } from "@/utils/text";
 import { Subtotal } from "./ParameterPoints";
 import { SpeciesChips } from "./SpeciesChips";
@@ -41,8 +41,13 @@ export function SpeciesPicker({ onClose }: { onClose: () => void }): ReactNode {
     if (!reason) setQuery("");
   }
   const addTyped = (): void => pick({ scientificName: query, commonName: null, source: "free" });
-  // Enter takes the only match, so that "cor ave" is not stored as a species of its own.
-  const submit = (): void => (results.length === 1 && results[0] ? pick(results[0]) : undefined);
+
+  // Enter never guesses among several matches, and never stores "cor ave" as a species.
+  function submit(): void {
+    const match = clearMatch(species, query);
+    if (match) pick({ ...match, source: "local" });
+    else if (results.length === 0) addTyped();
+  }
 
   return (
     <Sheet
@@ -73,7 +78,7 @@ export function SpeciesPicker({ onClose }: { onClose: () => void }): ReactNode {
             setQuery(text);
             setRefusal(null);
           }}
-          onSubmitEditing={results.length === 0 ? addTyped : submit}
+          onSubmitEditing={submit}
         />
         {isBlank(query) ? (
           <ScrollView

@@ -35,13 +35,13 @@ function Tab({ step, named }: { step: Step; named: boolean }): ReactNode {
   const current = usePlace((place) => place.step === step);
   const markName = useEntries(({ assessment, review }) => markStep(step, assessment, review));
   const mark = markName && MARKS[markName];
-  const { full, short } = STEP_NAMES[step];
+  const name = STEP_NAMES[step];
   return (
     <Touchable
       testID={`step-${step}`}
       role="tab"
       aria-selected={current}
-      aria-label={`Step ${step}, ${full}${mark?.spoken ?? ""}`}
+      aria-label={`Step ${step}, ${name}${mark?.spoken ?? ""}`}
       style={[layout.centred, styles.tab, current && styles.current]}
       onPress={() => editor.goToStep(step)}
     >
@@ -49,7 +49,7 @@ function Tab({ step, named }: { step: Step; named: boolean }): ReactNode {
         variant="label"
         tone={markName === "error" ? "error" : current ? "primary" : "secondary"}
       >
-        {current && named ? `${step} ${short}` : step}
+        {current && named ? `${step} ${name}` : step}
       </AppText>
       {mark && <Icon name={mark.icon} size={16} tone={mark.tone} />}
     </Touchable>

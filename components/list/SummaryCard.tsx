@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { CategoryChip } from "@/components/score/CategoryChip";
-import { AppText } from "@/components/ui/AppText";
+import { AppText, InFrame } from "@/components/ui/AppText";
 import { stripedCard } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
@@ -27,7 +27,7 @@ export function SummaryCard({ summary, selected, ...rest }: Props): ReactNode {
       testID="assessment-row"
       role={selected === undefined ? "button" : "checkbox"}
       aria-checked={selected}
-      aria-label={`${name}, ${facts}, ${total} points, ${categoryLabel(category)}`}
+      aria-label={`${name}, ${facts}, ${categoryLabel(category)}, ${total} points`}
       style={[
         stripedCard,
         styles.card,
@@ -50,12 +50,16 @@ export function SummaryCard({ summary, selected, ...rest }: Props): ReactNode {
           {facts}
         </AppText>
         <View style={layout.row}>
-          <CategoryChip category={category} />
+          <InFrame value>
+            <CategoryChip category={category} />
+          </InFrame>
         </View>
       </View>
-      <AppText testID="row-total" variant="value" style={styles.total}>
-        {total}
-      </AppText>
+      <InFrame value>
+        <AppText testID="row-total" variant="display">
+          {total}
+        </AppText>
+      </InFrame>
     </Touchable>
   );
 }
@@ -63,6 +67,5 @@ export function SummaryCard({ summary, selected, ...rest }: Props): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: 10 },
   thumb: { width: 56, height: 56 },
-  text: { flex: 1, gap: space.xs / 2 },
-  total: { fontVariant: ["tabular-nums"] },
+  text: { flex: 1, gap: space.xs },
 });

@@ -41,7 +41,6 @@ export function Breakdown({ review, onPick }: Props): ReactNode {
             value={value ?? (errors.has(key) ? "invalid" : "not entered")}
             tone={value ? "secondary" : errors.has(key) ? "error" : "warning"}
             points={`${score.points[key] ?? "–"} / ${MAX_POINTS[key]}`}
-            spokenPoints={`${score.points[key] ?? 0} of ${MAX_POINTS[key]} points`}
             onPick={onPick}
           />
         );
@@ -54,7 +53,6 @@ export function Breakdown({ review, onPick }: Props): ReactNode {
         }
         tone={invalidProblem ? "error" : "secondary"}
         points={penaltyText(score.penalty)}
-        spokenPoints={`a penalty of ${score.penalty}`}
         onPick={onPick && ((field) => onPick(invalidProblem ?? field))}
       />
     </View>
@@ -67,17 +65,16 @@ interface LineProps extends Pick<Props, "onPick"> {
   value: string;
   tone: Tone;
   points: string;
-  spokenPoints: string;
 }
 
-function Line({ field, label, value, tone, points, spokenPoints, onPick }: LineProps): ReactNode {
+function Line({ field, label, value, tone, points, onPick }: LineProps): ReactNode {
   const Box = onPick ? Touchable : View;
   return (
     <Box
       testID={`${onPick ? "breakdown" : "detail"}-${field}`}
       accessible
       role={onPick ? "button" : "group"}
-      aria-label={`${label}: ${value}, ${spokenPoints}`}
+      aria-label={`${label}: ${value}, ${points} points`}
       style={[layout.row, styles.line]}
       {...(onPick && { onPress: () => onPick(field) })}
     >

@@ -6,14 +6,13 @@ import { Icon, type IconName } from "./Icon";
 import { layout } from "./layout";
 import { Touchable, type TouchableProps } from "./Touchable";
 
-export type ButtonKind = "primary" | "outline" | "soft" | "danger" | "dangerOutline";
+export type ButtonKind = "primary" | "outline" | "soft" | "danger";
 
 const TONES: Record<ButtonKind, Tone> = {
   primary: "onPrimary",
   outline: "primary",
   soft: "primary",
   danger: "onPrimary",
-  dangerOutline: "error",
 };
 
 interface Props extends TouchableProps {
@@ -56,5 +55,4 @@ const styles = StyleSheet.create({
   outline: { backgroundColor: colors.surface, borderColor: colors.primary },
   soft: { backgroundColor: colors.tint, borderColor: colors.tint },
   danger: { backgroundColor: colors.error, borderColor: colors.error },
-  dangerOutline: { backgroundColor: colors.surface, borderColor: colors.error },
 });

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  card: { gap: space.md },
+  card: { gap: 14 },
   tile: {
     width: 36,
     height: 36,

@@ -8,7 +8,7 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 interface Props extends TouchableProps {
   label: string;
-  /** Smaller text after the label, such as its points. */
+  /** Smaller text below the label, such as its points. Such chips share out their row. */
   detail?: string;
   /** Makes the chip one of a group to choose from. */
   chosen?: boolean;
@@ -20,7 +20,12 @@ export function Chip({ label, detail, chosen, icon, ...rest }: Props): ReactNode
     <Touchable
       role={chosen === undefined ? "button" : "radio"}
       aria-checked={chosen}
-      style={[layout.row, styles.chip, chosen && styles.chosen]}
+      style={[
+        layout.row,
+        styles.chip,
+        detail !== undefined && styles.detailed,
+        chosen && styles.chosen,
+      ]}
       {...rest}
     >
       <AppText variant="label" tone={chosen ? "onPrimary" : "ink"} style={layout.shrink}>
@@ -47,5 +52,6 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
+  detailed: { flexDirection: "column", flexGrow: 1, gap: 0, paddingHorizontal: space.sm },
   chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
 });

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { colors, radius, space } from "@/constants/theme";
 import { type Answer, type Ask, DialogContext, type Question } from "@/hooks/useDialog";
-import { AppText } from "./AppText";
+import { AppText, InFrame } from "./AppText";
 import { Button } from "./Button";
 import { layout } from "./layout";
 import { Overlay } from "./Sheet";
@@ -39,11 +39,13 @@ function Dialog(question: OpenQuestion): ReactNode {
   return (
     <Overlay label={title} onClose={() => resolve("cancel")}>
       <View testID="dialog" style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} contentContainerStyle={layout.stack}>
           <AppText role="heading" variant="title">
             {title}
           </AppText>
           <AppText tone="secondary">{message}</AppText>
+        </ScrollView>
+        <InFrame value>
           <View style={layout.stack}>
             {alternative && (
               <Button
@@ -68,7 +70,7 @@ function Dialog(question: OpenQuestion): ReactNode {
               />
             )}
           </View>
-        </ScrollView>
+        </InFrame>
       </View>
     </Overlay>
   );
@@ -81,8 +83,9 @@ const styles = StyleSheet.create({
     maxWidth: 380,
     maxHeight: "90%",
     marginVertical: "auto",
+    padding: 20,
+    gap: space.lg,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  content: { padding: space.xl, gap: space.lg },
 });

@@ -1,9 +1,16 @@
 import { type ReactNode, type Ref, useState } from "react";
 import { Platform, StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { LIMITS } from "@/constants/limits";
-import { colors, radius, space, textVariants, TOUCH_TARGET } from "@/constants/theme";
+import {
+  colors,
+  FRAME_TEXT_SCALE,
+  radius,
+  space,
+  textVariants,
+  TOUCH_TARGET,
+} from "@/constants/theme";
 import { exceedsLimit } from "@/utils/text";
-import { AppText } from "./AppText";
+import { AppText, InFrame } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { layout } from "./layout";
 import { Notice } from "./Notice";
@@ -55,7 +62,7 @@ export function Input(props: InputProps): ReactNode {
             aria-invalid={!!error}
             placeholderTextColor={colors.inputBorder}
             autoComplete="off"
-            {...(isNumber && NUMBER_KEYBOARD)}
+            {...(isNumber && NUMBER_PROPS)}
             {...rest}
             style={[styles.input, isNumber && styles.number, rest.multiline && styles.multiline]}
             onChangeText={accept}
@@ -69,9 +76,11 @@ export function Input(props: InputProps): ReactNode {
             }}
           />
           {!!unit && (
-            <AppText aria-hidden tone="secondary">
-              {unit}
-            </AppText>
+            <InFrame value>
+              <AppText aria-hidden tone="secondary">
+                {unit}
+              </AppText>
+            </InFrame>
           )}
         </View>
         {after}
@@ -83,11 +92,13 @@ export function Input(props: InputProps): ReactNode {
 
 const UNIT_NAMES: Record<string, string> = { m: "metres", "m²": "square metres", "°": "degrees" };
 
-const NUMBER_KEYBOARD: TextInputProps = {
+const NUMBER_PROPS: TextInputProps = {
   // A phone's browser shows no decimal sign for "numeric".
   keyboardType: Platform.OS === "web" ? "decimal-pad" : "numeric",
   returnKeyType: "done",
   autoCorrect: false,
+  // Large already, and any larger its digits would not fit between − and +.
+  maxFontSizeMultiplier: FRAME_TEXT_SCALE,
 };
 
 const styles = StyleSheet.create({
@@ -118,7 +129,10 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  number: { ...textVariants.value, fontSize: scaledFontSize(textVariants.value.fontSize) },
+  number: {
+    ...textVariants.value,
+    fontSize: scaledFontSize(textVariants.value.fontSize, FRAME_TEXT_SCALE),
+  },
   multiline: { height: 132, paddingVertical: space.md, textAlignVertical: "top" },
 });
 

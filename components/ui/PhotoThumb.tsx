@@ -46,7 +46,7 @@ function StoredPhoto({ fileName, label }: { fileName: string; label: string }): 
       {/* Not cached on disk: a deleted photo must leave no copy behind. */}
       <Image
         source={{ uri }}
-        alt={label}
+        accessibilityLabel={label}
         cachePolicy="memory"
         style={layout.fill}
         onError={() => setUnreadable(true)}
