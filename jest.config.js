@@ -6,9 +6,22 @@ module.exports = {
   setupFilesAfterEnv: ["<rootDir>/tests/support/setup.ts"],
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/$1",
-    // Node's builds: the phone's need a real XMLHttpRequest and ES modules.
+    // The phone's build needs a real XMLHttpRequest.
     "^axios$": "<rootDir>/node_modules/axios/dist/node/axios.cjs",
-    "^fflate$": "<rootDir>/node_modules/fflate/lib/browser.cjs",
+    // The source that Metro takes: worklets are not recognised in the CommonJS build.
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable",
+  },
+  transform: {
+    // As Metro compiles the app: with the React Compiler.
+    "\\.[jt]sx?$": [
+      "babel-jest",
+      {
+        presets: ["babel-preset-expo"],
+        plugins: ["dynamic-import-node"],
+        caller: { name: "metro", bundler: "metro", platform: "ios", supportsReactCompiler: true },
+      },
+    ],
   },
   // The first render compiles all of React Native.
   testTimeout: 120_000,

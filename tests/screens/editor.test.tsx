@@ -1,0 +1,199 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import * as Haptics from "expo-haptics";
+import { AccessibilityInfo } from "react-native";
+import {
+  byId,
+  countOfId,
+  editEdge,
+  enterCheck4,
+  expectScore,
+  fill,
+  forceQuitAndReopen,
+  launch,
+  press,
+  row,
+  settle,
+  startEdge,
+  storedRow,
+  tap,
+  valueOf,
+} from "../support/app";
+import { edge, problem } from "../support/edges";
+
+test("check 1: a fresh install has no assessments", async () => {
+  await launch();
+  expect(screen.getByText("No assessments yet")).toBeOnTheScreen();
+});
+
+test("check 2: a name and invalid text survive a force-quit", async () => {
+  await launch();
+  await startEdge("North slope A");
+  await tap("step-2");
+  await fill({ edgeDepthM: "1.2.3", shrubBeltDepthM: " 4,50 m" });
+  await forceQuitAndReopen();
+  expect(row("North slope A")).toHaveTextContent(/Draft/);
+  await editEdge("North slope A");
+  await tap("step-2");
+  expect([valueOf("edgeDepthM"), valueOf("shrubBeltDepthM")]).toEqual(["1.2.3", " 4,50 m"]);
+  expect(byId("error-edgeDepthM")).toHaveTextContent(/Not a number/);
+});
+
+test("checks 3, 4 and 5: the worked example, its penalty, and an edge depth of 0", async () => {
+  await launch();
+  await startEdge("Example");
+  expectScore(0, "Not rated yet");
+  await enterCheck4();
+  expectScore(45, "Very valuable");
+  expect(byId("score-bar")).toHaveTextContent(/Top category13 of 13 entered/);
+
+  await tap("step-5", "add-problem", "toggle-invasive");
+  await fill({ problemName: "Solidago canadensis", extentM2: "200" });
+  expectScore(43, "Very valuable");
+
+  await tap("step-2");
+  await fill({ edgeDepthM: "0" });
+  expectScore(37, "No forest edge present");
+  await tap("score-bar");
+  expect(byId("breakdown")).toHaveTextContent(/Edge depth is 0, so no forest edge is present/);
+  expect(byId("breakdown-problemSpecies")).toHaveTextContent("Problem species1 entry−2");
+});
+
+test("check 6: a negative length is marked and disables Complete", async () => {
+  await launch();
+  await startEdge("North");
+  await tap("next-step");
+  expect(byId("complete")).toBeEnabled();
+  await fill({ shrubBeltLengthM: "-3" });
+  expect(byId("error-shrubBeltLengthM")).toHaveTextContent("Must be from 0 to 500 m.");
+  expect(byId("complete")).toBeDisabled();
+  expect(byId("completion-note")).toHaveTextContent("To complete: 1 field to fix");
+  expect(byId("step-2")).toHaveAccessibleName("Step 2, Structure, has a field to fix");
+  expect(storedRow().shrubBeltLengthM).toBe("-3");
+});
+
+test("Complete needs a name, lists what is blank, and leads to the first blank", async () => {
+  await launch();
+  await tap("new-assessment");
+  expect(byId("complete")).toBeDisabled();
+  expect(byId("completion-note")).toHaveTextContent("To complete: add a name");
+  await fill({ name: "North" });
+  await tap("complete");
+  expect(byId("dialog")).toHaveTextContent(/The edge depth is missing/);
+  await tap("alternative");
+  await fill({ edgeDepthM: "12" });
+  await tap("complete");
+  expect(byId("dialog")).toHaveTextContent(/12 parameters are blankNot entered: shrub belt depth,/);
+  await tap("confirm");
+  expect(byId("subtitle")).toHaveTextContent("Complete");
+  expect(byId("detail-edgeDepthM")).toHaveTextContent("Edge depth12 m6 / 8");
+  expect(storedRow()).toMatchObject({ status: "complete", category: "poor" });
+});
+
+test("No forest edge here settles a blank edge depth", async () => {
+  await launch();
+  await startEdge("Field");
+  await tap("complete", "confirm");
+  expect(storedRow()).toMatchObject({
+    status: "complete",
+    edgeDepthM: "0",
+    category: "not_present",
+  });
+});
+
+test.each([
+  [1, { name: " " }],
+  [2, { edgeDepthM: "" }],
+  [4, { deadTreesCount: "2.5" }],
+])("a complete record is visibly a draft again after step %s gets %j", async (step, change) => {
+  await launch([edge({ name: "North", edgeDepthM: "12", status: "complete" })]);
+  await editEdge("North");
+  await fill({ observer: "Team" });
+  expect(storedRow().status).toBe("complete");
+  await tap(`step-${step}`);
+  await fill(change);
+  expect(byId("completion-note")).toHaveTextContent(/^Draft again/);
+  expect(storedRow().status).toBe("draft");
+});
+
+test("a choice can be cleared, and a breakdown row leads to its step", async () => {
+  await launch();
+  await tap(
+    "new-assessment",
+    "score-bar",
+    "breakdown-interlocking",
+    "choice-interlocking-strongly",
+  );
+  expect(byId("score-total")).toHaveTextContent("4");
+  await tap("choice-interlocking-strongly");
+  expect([byId("score-total").children, storedRow().interlocking]).toEqual([["0"], null]);
+});
+
+test("only a change of category is felt and announced", async () => {
+  await launch([edge({ name: "North", edgeDepthM: "1" })]);
+  await editEdge("North");
+  await tap("step-2");
+  await fill({ edgeDepthM: "20" });
+  expect(Haptics.impactAsync).not.toHaveBeenCalled();
+  await fill({ shrubBeltDepthM: "2" });
+  expect(Haptics.impactAsync.mock.calls).toEqual([["light"]]);
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ["Insufficient, 10 of 50 points"],
+  ]);
+});
+
+test("typing in one field redraws no other field, card or button", async () => {
+  await launch([edge({ name: "North", edgeDepthM: "12", shrubBeltDepthM: "1" })]);
+  await editEdge("North");
+  await tap("step-2");
+  const untouched = [
+    "field-edgeDepthM",
+    "field-herbFringeLengthM",
+    "choice-herbFringeType-mesic",
+    "increase-shrubBeltDepthM",
+    "shrub-share",
+    "add-stretch",
+    "open-guide",
+    "step-2",
+    "complete",
+    "back",
+    "page",
+  ];
+  const before = untouched.map((id) => byId(id).props);
+  await fill({ shrubBeltDepthM: "15" });
+  expectScore(10, "Insufficient");
+  expect(untouched.filter((id, index) => byId(id).props !== before[index])).toEqual([]);
+});
+
+test("text past its limit is refused with a message, and what was there stays", async () => {
+  await launch();
+  await startEdge("North");
+  await fill({ name: "x".repeat(201), notes: "y".repeat(5_000_000) });
+  expect(byId("error-name")).toHaveTextContent(/at most 200 characters/);
+  expect(byId("error-notes")).toHaveTextContent(/at most 20000 characters/);
+  expect([valueOf("name"), storedRow().name]).toEqual(["North", "North"]);
+  await fill({ name: "x".repeat(200) });
+  expect([countOfId("error-name"), storedRow().name.length]).toEqual([0, 200]);
+});
+
+test("the date picker stores the local day", async () => {
+  await launch();
+  await tap("new-assessment", "field-date");
+  const [picker] = screen.UNSAFE_getAllByProps({ display: "inline" });
+  act(() => picker.props.onValueChange({}, new Date(2027, 4, 14, 0, 5)));
+  await settle();
+  expect(storedRow().date).toBe("2027-05-14");
+});
+
+test("removing a problem entry asks first, and the 101st is refused", async () => {
+  const problemSpecies = Array.from({ length: 100 }, (_, i) => problem({ name: `Weed ${i}` }));
+  await launch([edge({ name: "North", problemSpecies })]);
+  await editEdge("North");
+  await tap("step-5", "add-problem");
+  expect(screen.getByText("An assessment holds at most 100 problem entries.")).toBeOnTheScreen();
+  await press(screen.getAllByTestId("remove-problem")[0]);
+  await tap("confirm");
+  fireEvent.changeText(screen.getAllByTestId("field-problemName")[0], "Edited");
+  await settle();
+  await tap("back");
+  expect(screen.getByText(/^Edited\nWeed 2\n/, { normalizer: (text) => text })).toBeOnTheScreen();
+});

@@ -1,0 +1,90 @@
+import { deleteAssessment, duplicateAssessment, readAssessment } from "@/services/assessments";
+import { createCatalogue } from "@/services/catalogue";
+import { openEditorSession } from "@/services/editorSession";
+import { toDay } from "@/utils/dates";
+import { reviewAssessment } from "@/utils/review";
+import { edge, problem, woody } from "../support/edges";
+import { generateAssessments } from "../support/generate";
+import { phone } from "../support/phone";
+import { attach, openWith } from "../support/storage";
+
+const idle = () => new Promise((next) => setImmediate(next));
+
+test("every page is read, newest first, with scores recomputed", async () => {
+  const all = generateAssessments(600);
+  const catalogue = createCatalogue(await openWith(all));
+  phone.sqlite!.rows("UPDATE Assessment SET totalScore = 99, category = 'poor'");
+  catalogue.follow();
+  await idle();
+  const { summaries, whole } = catalogue.store.getState();
+  expect(whole).toBe(true);
+  expect(summaries.map(({ id, total, category }) => ({ id, total, category }))).toEqual(
+    all.map((one) => {
+      const { total, category } = reviewAssessment(one).score;
+      return { id: one.id, total, category };
+    }),
+  );
+});
+
+test("records that move or go while the pages are read are listed once, or not at all", async () => {
+  const all = generateAssessments(400);
+  const database = await openWith(all);
+  const catalogue = createCatalogue(database);
+  catalogue.follow();
+  openEditorSession(database, all[0]).edit({ date: "2001-01-01" });
+  openEditorSession(database, all[399]).edit({ date: "2030-01-01" });
+  await deleteAssessment(database, all[5].id);
+  await idle();
+  const expected = [all[399], ...all.slice(1, 5), ...all.slice(6, 399), all[0]];
+  expect(catalogue.store.getState().summaries.map(({ id }) => id)).toEqual(
+    expected.map(({ id }) => id),
+  );
+});
+
+test("an unwatched list costs a save nothing, and catches up when watched again", async () => {
+  const stored = edge({ name: "Before" });
+  const database = await openWith([stored]);
+  const catalogue = createCatalogue(database);
+  const stop = catalogue.follow();
+  await idle();
+  stop();
+  openEditorSession(database, stored).edit({ name: "After" });
+  await idle();
+  expect(catalogue.store.getState().summaries[0].name).toBe("Before");
+  catalogue.follow();
+  await idle();
+  expect(catalogue.store.getState().summaries[0].name).toBe("After");
+});
+
+test("a duplicate is a draft of today with the parameters and species, but no photo or position", async () => {
+  const source = edge({
+    name: "North",
+    status: "complete",
+    edgeDepthM: "12",
+    lat: "47.2",
+    lon: "8.5",
+    locationSource: "manual",
+    woodySpecies: woody("Hazel"),
+    problemSpecies: [problem({ name: "Weed", extentM2: "5" })],
+  });
+  const long = edge({ name: "x".repeat(200) });
+  const database = await openWith([source, long]);
+  await attach(database, source.id);
+  const copyOf = async ({ id }) =>
+    readAssessment(database, await duplicateAssessment(database, id));
+  const copy = await copyOf(source);
+  expect(copy).toMatchObject({
+    name: "North (copy)",
+    status: "draft",
+    date: toDay(new Date()),
+    edgeDepthM: "12",
+    lat: "",
+    lon: "",
+    locationSource: null,
+    photos: [],
+    woodySpecies: [{ scientificName: "Hazel" }],
+    problemSpecies: [{ name: "Weed", extentM2: "5" }],
+  });
+  expect(copy.woodySpecies[0].id).not.toBe(source.woodySpecies[0].id);
+  expect((await copyOf(long)).name).toBe(`${"x".repeat(192)}… (copy)`);
+});

@@ -1,0 +1,154 @@
+import {
+  createAssessment,
+  deleteAssessment,
+  duplicateAssessment,
+  readAssessment,
+} from "@/services/assessments";
+import { openDatabase } from "@/services/database/connection";
+import { openEditorSession } from "@/services/editorSession";
+import { removePhoto } from "@/services/photos/album";
+import { sweepLooseFiles } from "@/services/photos/looseFiles";
+import { describeFailure } from "@/utils/failures";
+import { edge, problem, woody } from "../support/edges";
+import { phone, storedPhotos } from "../support/phone";
+import { openSqlite } from "../support/sqlite";
+import { attach, dump, fillDatabase, freeSpace, openWith } from "../support/storage";
+
+async function prepare() {
+  phone.files.clear();
+  const { id, ...fields } = edge({
+    name: "North",
+    notes: "n".repeat(9000),
+    woodySpecies: woody("Hazel", "Ash"),
+    problemSpecies: [problem({ name: "Weed" })],
+  });
+  const database = await openWith([{ id, ...fields }]);
+  await attach(database, id);
+  return { database, stored: await readAssessment(database, id) };
+}
+
+async function save(database, stored) {
+  const session = openEditorSession(database, stored);
+  session.edit({ notes: "m".repeat(20_000), woodySpecies: woody("Ivy"), problemSpecies: [] });
+  await session.flush();
+  session.close();
+  const state = session.saveState.getState();
+  if (state.kind === "failed") throw new Error(state.cause);
+}
+
+const counts = () => dump().map((rows) => rows.length);
+const referencedFiles = () =>
+  dump()[3].map(({ fileName }) => `${phone.documentFolder}/photos/${fileName}`);
+
+// Each with the rows it leaves in Assessment, WoodySpecies, ProblemSpecies and Photo.
+const OPERATIONS = [
+  ["save", save, [1, 1, 0, 1]],
+  ["create", (database) => createAssessment(database, ""), [2, 2, 1, 1]],
+  ["delete", (database, { id }) => deleteAssessment(database, id), [0, 0, 0, 0]],
+  ["duplicate", (database, { id }) => duplicateAssessment(database, id), [2, 4, 2, 1]],
+  ["photo attach", (database, { id }) => attach(database, id), [1, 2, 1, 2]],
+  [
+    "photo removal",
+    (database, { id, photos }) => removePhoto(database, id, photos[0]),
+    [1, 2, 1, 0],
+  ],
+];
+
+test.each(OPERATIONS)(
+  "each statement of a %s fails in turn and nothing is half done",
+  async (_name, run, done) => {
+    let refusals = 0;
+    // Until a run ends before it reaches the statement that should fail.
+    for (let failing = 1, statements = 0; statements >= failing - 1; failing++) {
+      const { database, stored } = await prepare();
+      const before = dump();
+      statements = 0;
+      phone.sqlite!.intercept = () => {
+        if (++statements === failing) throw new Error("disk I/O error");
+      };
+      const failure = await run(database, stored).then(() => null, describeFailure);
+      phone.sqlite!.intercept = () => {};
+
+      if (failure) {
+        refusals++;
+        expect(failure).toContain("disk I/O error");
+        expect(dump()).toEqual(before);
+        expect(storedPhotos()).toEqual(referencedFiles());
+        await run(database, stored);
+      }
+      // A failure in the clean-up after the commit is made good by the next sweep.
+      await sweepLooseFiles(database);
+      expect(counts()).toEqual(done);
+      expect(storedPhotos().sort()).toEqual(referencedFiles().sort());
+    }
+    expect(refusals).toBeGreaterThanOrEqual(5);
+  },
+);
+
+test.each(OPERATIONS)(
+  "a crash at each statement of a %s leaves no half record and no stray file",
+  async (_name, run, done) => {
+    const { database, stored } = await prepare();
+    const before = counts();
+    // The database as of the last commit, and the files as they are, before each statement.
+    let committed = phone.sqlite!.bytes();
+    let inTransaction = false;
+    const crashes = [];
+    phone.sqlite!.intercept = (source) => {
+      if (!inTransaction) committed = phone.sqlite!.bytes();
+      inTransaction = source.startsWith("BEGIN") || (inTransaction && source !== "COMMIT");
+      crashes.push({ committed, files: new Map(phone.files) });
+    };
+    await run(database, stored);
+
+    expect(crashes.length).toBeGreaterThan(4);
+    for (const crash of crashes) {
+      Object.assign(phone, { sqlite: await openSqlite(crash.committed), files: crash.files });
+      await sweepLooseFiles(await openDatabase());
+      expect([before, done]).toContainEqual(counts());
+      expect(storedPhotos().sort()).toEqual(referencedFiles().sort());
+    }
+  },
+);
+
+test.each(OPERATIONS.filter(([name]) => name === "save" || name === "duplicate"))(
+  "a %s into a really full database changes nothing, and works when space returns",
+  async (_name, run, done) => {
+    const { database, stored } = await prepare();
+    const before = dump();
+    fillDatabase();
+    expect(await run(database, stored).catch(describeFailure)).toContain("The storage is full");
+    expect(dump()).toEqual(before);
+    freeSpace();
+    await run(database, stored);
+    expect(counts()).toEqual(done);
+    expect(phone.sqlite!.rows("PRAGMA integrity_check")).toEqual([{ integrity_check: "ok" }]);
+  },
+);
+
+test("a photo whose row does not fit a full database leaves no file", async () => {
+  const edges = Array.from({ length: 40 }, () => edge());
+  const database = await openWith(edges);
+  fillDatabase();
+  const outcomes = [];
+  for (const { id } of edges)
+    outcomes.push(await attach(database, id).then(() => "added", describeFailure));
+  expect(new Set(outcomes)).toEqual(new Set(["added", "The storage is full. Free some space."]));
+  expect(storedPhotos().sort()).toEqual(referencedFiles().sort());
+});
+
+test("deleting works on a full database, which is how space comes back", async () => {
+  const { database, stored } = await prepare();
+  fillDatabase();
+  await deleteAssessment(database, stored.id);
+  expect([counts(), storedPhotos()]).toEqual([[0, 0, 0, 0], []]);
+});
+
+test("a failed first start leaves no half schema", async () => {
+  phone.sqlite = await openSqlite();
+  phone.sqlite.intercept = (source) => {
+    if (source.includes("INSERT INTO SpeciesRef")) throw new Error("disk I/O error");
+  };
+  await expect(openDatabase()).rejects.toThrow("disk I/O error");
+  expect(phone.sqlite.rows("SELECT name FROM sqlite_schema")).toEqual([]);
+});

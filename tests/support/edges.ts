@@ -1,0 +1,29 @@
+import type { Assessment, ProblemSpecies } from "@/types/assessment";
+import { blankAssessment } from "@/utils/assessments";
+import { reviewAssessment } from "@/utils/review";
+
+let count = 0;
+
+export const edge = (fields: Partial<Assessment> = {}): Assessment => ({
+  ...blankAssessment(`edge-${++count}`, new Date(2026, 4, 14, 9, 0, count), ""),
+  ...fields,
+});
+
+export const problem = (fields: Partial<ProblemSpecies> = {}): ProblemSpecies => ({
+  id: `problem-${++count}`,
+  name: "",
+  invasive: false,
+  extentM2: "",
+  count: "",
+  ...fields,
+});
+
+export const woody = (...names: string[]): Assessment["woodySpecies"] =>
+  names.map((scientificName) => ({
+    id: `species-${++count}`,
+    scientificName,
+    commonName: null,
+    source: "free",
+  }));
+
+export const review = (fields: Partial<Assessment>) => reviewAssessment(edge(fields));

@@ -1,0 +1,34 @@
+import { openDatabase } from "@/services/database/connection";
+import { attachPhoto } from "@/services/photos/album";
+import type { Assessment } from "@/types/assessment";
+import { databaseWith } from "./generate";
+import { phone, type Picture } from "./phone";
+import { openSqlite } from "./sqlite";
+import { savePicked } from "./standIns/images";
+
+export async function openWith(assessments: Assessment[]) {
+  phone.sqlite = await openSqlite(await databaseWith(assessments));
+  return openDatabase();
+}
+
+export const attach = (database, id: string, picture: Partial<Picture> = {}) =>
+  attachPhoto(
+    database,
+    id,
+    savePicked({ format: "jpeg", width: 800, height: 600, ...picture }),
+    0.7,
+  );
+
+/** Every row of the users' data. */
+export const dump = () =>
+  ["Assessment", "WoodySpecies", "ProblemSpecies", "Photo"].map((table) =>
+    phone.sqlite!.rows(`SELECT * FROM ${table}`),
+  );
+
+/** Stops the file from growing, as a full disk does. */
+export function fillDatabase() {
+  const { rows } = phone.sqlite!;
+  rows(`PRAGMA max_page_count = ${rows("PRAGMA page_count")[0].page_count}`);
+}
+
+export const freeSpace = () => phone.sqlite!.rows("PRAGMA max_page_count = 1000000");
