@@ -72,9 +72,10 @@ test(`${ROUNDS} kills at random moments lose nothing that was saved or typed ${G
     const survived = await (await openField()).inputValue();
     const promised = start.length + keyTimes.filter((time) => time < killedAt - GRACE_MS).length;
     expect(survived, `round ${round}`).toBe(typed.slice(0, survived.length));
-    expect(survived.length, `round ${round}`).toBeGreaterThanOrEqual(
-      Math.max(promised, shownAsSaved.length),
+    expect(survived.length, `round ${round}, shown as saved`).toBeGreaterThanOrEqual(
+      shownAsSaved.length,
     );
+    expect(survived.length, `round ${round}, typed in time`).toBeGreaterThanOrEqual(promised);
     expect(await queryStored(app, "PRAGMA integrity_check")).toEqual([{ integrity_check: "ok" }]);
     expect(await queryStored(app, untouched)).toEqual(before);
   }
