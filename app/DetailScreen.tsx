@@ -54,7 +54,6 @@ export function DetailScreen({
           <Button
             testID="open-export"
             grow
-
             label="Export"
             onPress={() => navigation.navigate("Export", { ids: [id] })}
           />

@@ -1,7 +1,7 @@
 import { useRef } from "react";
 import { createAssessment, deleteAssessment, duplicateAssessment } from "@/services/assessments";
 import { listedName } from "@/utils/assessments";
-import { useAsk, useAttempt } from "./useDialog";
+import { useAttempt, useConfirmRemoval } from "./useDialog";
 import { useServices } from "./useServices";
 
 /** Each calls `then` only if it worked, and otherwise shows why not. */
@@ -13,7 +13,7 @@ export interface AssessmentActions {
 
 export function useAssessmentActions(): AssessmentActions {
   const { database, settings } = useServices();
-  const ask = useAsk();
+  const confirmRemoval = useConfirmRemoval();
   const attempt = useAttempt();
   const busy = useRef(false);
 
@@ -34,14 +34,9 @@ export function useAssessmentActions(): AssessmentActions {
       once("No copy was made", () => duplicateAssessment(database, id).then(then)),
     remove: ({ id, name }, then) =>
       once("The assessment was not deleted", async () => {
-        const answer = await ask({
-          title: "Delete this assessment?",
-          message: `“${listedName(name)}” and its photos are deleted for good.`,
-          confirm: "Delete",
-          cancel: "Keep",
-          destructive: true,
-        });
-        if (answer === "confirm") await deleteAssessment(database, id).then(then);
+        const message = `“${listedName(name)}” and its photos are deleted for good.`;
+        if (!(await confirmRemoval("Delete", "assessment", message))) return;
+        await deleteAssessment(database, id).then(then);
       }),
   };
 }

@@ -2,9 +2,9 @@ import * as Haptics from "expo-haptics";
 import noop from "lodash/noop";
 import { useEffect } from "react";
 import { announce } from "@/services/announce";
+import type { Editor } from "@/services/editor";
 import { MAX_SCORE } from "@/utils/scoring/bands";
 import { categoryLabel } from "@/utils/scoring/wording";
-import type { Editor } from "./useEditor";
 
 /** A change of category can be felt and heard, for those who are not looking at the bar. */
 export function useCategoryFeedback({ entries }: Editor): void {

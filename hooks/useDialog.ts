@@ -21,6 +21,20 @@ export const DialogContext = createContext<Ask>(() => {
 
 export const useAsk = (): Ask => use(DialogContext);
 
+/** Asks before something is deleted, and tells whether to go ahead. */
+export function useConfirmRemoval(): (
+  verb: "Delete" | "Remove",
+  thing: string,
+  message: string,
+) => Promise<boolean> {
+  const ask = useAsk();
+  return async (verb, thing, message) => {
+    const title = `${verb} this ${thing}?`;
+    const answer = await ask({ title, message, confirm: verb, cancel: "Keep", destructive: true });
+    return answer === "confirm";
+  };
+}
+
 /** Runs work. If it fails, a dialog with the given title names the cause. */
 export function useAttempt(): (
   failureTitle: string,

@@ -8,7 +8,7 @@ import {
   requestCamera,
 } from "@/services/photos/picker";
 import type { Photo } from "@/types/assessment";
-import { useAsk, useAttempt } from "./useDialog";
+import { useAttempt, useConfirmRemoval } from "./useDialog";
 import { useEditor } from "./useEditor";
 import { useServices } from "./useServices";
 
@@ -23,7 +23,7 @@ export interface PhotoActions {
 export function usePhotoActions(): PhotoActions {
   const { database, settings } = useServices();
   const editor = useEditor();
-  const ask = useAsk();
+  const confirmRemoval = useConfirmRemoval();
   const attempt = useAttempt();
   const [storing, setStoring] = useState(false);
   const [cameraDenied, setCameraDenied] = useState(false);
@@ -46,14 +46,8 @@ export function usePhotoActions(): PhotoActions {
       setStoring(false);
     },
     async remove(photo) {
-      const answer = await ask({
-        title: "Remove this photo?",
-        message: "It is deleted from this assessment for good.",
-        confirm: "Remove",
-        cancel: "Keep",
-        destructive: true,
-      });
-      if (answer !== "confirm") return;
+      const message = "It is deleted from this assessment for good.";
+      if (!(await confirmRemoval("Remove", "photo", message))) return;
       await attempt("The photo was not removed", async () =>
         editor.showPhotos(await removePhoto(database, id, photo)),
       );

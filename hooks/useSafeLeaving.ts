@@ -2,8 +2,8 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { AppState } from "react-native";
 import { askBeforeClosing } from "@/services/closeGuard";
+import type { Editor } from "@/services/editor";
 import { useAsk } from "./useDialog";
-import type { Editor } from "./useEditor";
 
 /** Leaving the Editor or the app flushes. If that fails, leaving asks first. */
 export function useSafeLeaving(editor: Editor): void {

@@ -3,7 +3,7 @@ import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { Toggle } from "@/components/ui/Toggle";
 import { RANGES } from "@/constants/limits";
-import { useAsk } from "@/hooks/useDialog";
+import { useConfirmRemoval } from "@/hooks/useDialog";
 import { useEditor, useEntries } from "@/hooks/useEditor";
 import type { ProblemSpecies } from "@/types/assessment";
 import { hasContent, readProblem } from "@/utils/problems";
@@ -21,7 +21,7 @@ interface Props {
 
 export const ProblemCard = memo(function ProblemCard({ id, index }: Props): ReactNode {
   const editor = useEditor();
-  const ask = useAsk();
+  const confirmRemoval = useConfirmRemoval();
   const row = useEntries(({ assessment }) => assessment.problemSpecies[index]);
   const title = `Entry ${index + 1}`;
 
@@ -32,14 +32,8 @@ export const ProblemCard = memo(function ProblemCard({ id, index }: Props): Reac
 
   async function remove(): Promise<void> {
     if (row && hasContent(row)) {
-      const answer = await ask({
-        title: "Remove this entry?",
-        message: `${row.name.trim() || title} is taken off the problem species.`,
-        confirm: "Remove",
-        cancel: "Keep",
-        destructive: true,
-      });
-      if (answer !== "confirm") return;
+      const message = `${row.name.trim() || title} is taken off the problem species.`;
+      if (!(await confirmRemoval("Remove", "entry", message))) return;
     }
     editor.edit({ problemSpecies: editor.current().problemSpecies.filter((one) => one.id !== id) });
   }

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius, shadows, space } from "@/constants/theme";
-import { AppText } from "./AppText";
+
 import { Icon, type IconName } from "./Icon";
 import { layout } from "./layout";
+import { TitleBlock } from "./TitleBlock";
 
 interface Props {
   title: string;
@@ -21,16 +22,7 @@ export function Card({ title, icon, subtitle, action, children }: Props): ReactN
         <View style={[layout.centred, styles.tile]}>
           <Icon name={icon} size={20} tone="onPrimary" />
         </View>
-        <View style={layout.fill}>
-          <AppText role="heading" aria-level={2} variant="title">
-            {title}
-          </AppText>
-          {subtitle !== undefined && (
-            <AppText variant="note" tone="secondary">
-              {subtitle}
-            </AppText>
-          )}
-        </View>
+        <TitleBlock title={title} subtitle={subtitle} />
         {action}
       </View>
       {children}

@@ -5,7 +5,7 @@ import { type Answer, type Ask, DialogContext, type Question } from "@/hooks/use
 import { AppText, InFrame } from "./AppText";
 import { Button } from "./Button";
 import { layout } from "./layout";
-import { Overlay } from "./Sheet";
+import { Overlay } from "./Overlay";
 
 interface OpenQuestion extends Question {
   resolve: (answer: Answer) => void;

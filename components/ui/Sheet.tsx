@@ -1,38 +1,12 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, space } from "@/constants/theme";
-import { AppText, InFrame } from "./AppText";
+import { InFrame } from "./AppText";
 import { IconButton } from "./IconButton";
 import { layout } from "./layout";
-
-interface OverlayProps {
-  label: string;
-  onClose: () => void;
-  children: ReactNode;
-}
-
-/** A dimmed layer over the screen. A tap beside its content, or Android's Back, closes it. */
-export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
-  const { top } = useSafeAreaInsets();
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: top + space.lg }]}
-      >
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <InFrame value={false}>{children}</InFrame>
-      </KeyboardAvoidingView>
-    </Modal>
-  );
-}
+import { Overlay, type OverlayProps } from "./Overlay";
+import { TitleBlock } from "./TitleBlock";
 
 interface SheetProps extends OverlayProps {
   subtitle?: ReactNode;
@@ -49,16 +23,7 @@ export function Sheet(props: SheetProps): ReactNode {
       <View style={[layout.column, styles.sheet, tall && layout.fill, { paddingBottom: bottom }]}>
         <InFrame value>
           <View style={[layout.row, styles.header]}>
-            <View style={layout.fill}>
-              <AppText role="heading" variant="title">
-                {label}
-              </AppText>
-              {subtitle !== undefined && (
-                <AppText variant="note" tone="secondary">
-                  {subtitle}
-                </AppText>
-              )}
-            </View>
+            <TitleBlock title={label} subtitle={subtitle} />
             <IconButton testID={closeTestID} icon="close" label="Close" onPress={onClose} />
           </View>
         </InFrame>
@@ -69,7 +34,6 @@ export function Sheet(props: SheetProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
   sheet: {
     flexShrink: 1,
     marginTop: "auto",
