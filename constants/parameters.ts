@@ -125,7 +125,7 @@ export const PENALTY = { perEntry: 1, largeInvasive: 2, largeOverM2: 100, cap: 6
 
 export const PARAMETER_KEYS = Object.keys(PARAMETERS) as ParameterKey[];
 
-export const isMeasure = (key: ParameterKey): key is MeasureField => "range" in PARAMETERS[key];
+const isMeasure = (key: ParameterKey): key is MeasureField => "range" in PARAMETERS[key];
 export const isChoice = (key: ParameterKey): key is ChoiceField => "options" in PARAMETERS[key];
 
 export const MEASURE_FIELDS = PARAMETER_KEYS.filter(isMeasure);

@@ -1,4 +1,4 @@
-import { createContext, use } from "react";
+import { createContext, use, useDeferredValue } from "react";
 import { useStore } from "zustand";
 import type { Editor, Place } from "@/services/editor";
 import type { Entries } from "@/services/editorSession";
@@ -14,5 +14,9 @@ export function useEditor(): Editor {
 /** Redraws only when the selected value changes, which is what keeps typing fast. */
 export const useEntries = <T>(select: (entries: Entries) => T): T =>
   useStore(useEditor().entries, select);
+
+/** For pictures of the entries. They are redrawn after the text, so they never hold the total up. */
+export const useDeferredEntries = <T>(select: (entries: Entries) => T): T =>
+  useDeferredValue(useEntries(select));
 
 export const usePlace = <T>(select: (place: Place) => T): T => useStore(useEditor().place, select);

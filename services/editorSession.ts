@@ -35,8 +35,12 @@ export function openEditorSession(database: Database, initial: Assessment): Edit
   }));
   const saveState = createStore<SaveState>(() => ({ kind: "saved" }));
   const autosave = createAutosave(
-    initial,
-    (next, stored) => database.write((sql) => updateAssessment(sql, next, stored), next.id),
+    entries.getState(),
+    ({ assessment, review }, stored) =>
+      database.write(
+        (sql) => updateAssessment(sql, assessment, review.score, stored.assessment),
+        assessment.id,
+      ),
     (state) => saveState.setState(state, true),
   );
   const current = (): Assessment => entries.getState().assessment;
@@ -52,8 +56,9 @@ export function openEditorSession(database: Database, initial: Assessment): Edit
       if (!meetsCompletion(assessment, review)) assessment.status = "draft";
       const demoted =
         assessment.status === "draft" && (before.demoted || before.assessment.status !== "draft");
-      autosave.submit(assessment);
-      entries.setState({ assessment, review, demoted });
+      const after = { assessment, review, demoted };
+      autosave.submit(after);
+      entries.setState(after);
     },
     showPhotos: (photos) => entries.setState({ assessment: { ...current(), photos } }),
     flush: autosave.flush,

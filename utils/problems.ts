@@ -1,3 +1,4 @@
+import memoize from "lodash/memoize";
 import { RANGES } from "@/constants/limits";
 import type { ProblemSpecies } from "@/types/assessment";
 import { decimalText } from "./decimal";
@@ -16,15 +17,29 @@ export interface ProblemEntry {
 export const hasContent = ({ name, invasive, extentM2, count }: ProblemSpecies): boolean =>
   invasive || !isBlank(name + extentM2 + count);
 
-export const readProblem = (row: ProblemSpecies): ProblemEntry => ({
-  name: isBlank(row.name) ? null : row.name,
-  invasive: row.invasive,
-  extentM2: parseNumber(row.extentM2, RANGES.extent).value,
-  count: parseNumber(row.count, RANGES.count).value,
+interface ParsedProblem {
+  entry: ProblemEntry;
+  errors: Record<"name" | "extentM2" | "count", string | null>;
+}
+
+/** Remembered for each row, so that a key parses only the row that it changes. */
+export const parseProblem = memoize((row: ProblemSpecies): ParsedProblem => {
+  const name = isBlank(row.name) ? null : row.name;
+  const extent = parseNumber(row.extentM2, RANGES.extent);
+  const count = parseNumber(row.count, RANGES.count);
+  return {
+    entry: { name, invasive: row.invasive, extentM2: extent.value, count: count.value },
+    errors: {
+      name: name === null ? "Enter the name of the species." : null,
+      extentM2: extent.error,
+      count: count.error,
+    },
+  };
 });
+parseProblem.cache = new WeakMap();
 
 export const readProblemEntries = (rows: readonly ProblemSpecies[]): ProblemEntry[] =>
-  rows.filter(hasContent).map(readProblem);
+  rows.filter(hasContent).map((row) => parseProblem(row).entry);
 
 /** Such as "Solidago canadensis (invasive, 200 m², count 3)". */
 export function describeProblem(entry: ProblemEntry, decimalSign: string): string {

@@ -2,7 +2,7 @@ import { RANGES } from "@/constants/limits";
 import { MEASURE_FIELDS, PARAMETERS } from "@/constants/parameters";
 import type { Assessment, FieldId } from "@/types/assessment";
 import { parseNumber } from "./numbers";
-import { hasContent } from "./problems";
+import { hasContent, parseProblem } from "./problems";
 import { isBlank } from "./text";
 
 /** A message for each invalid field, in form order. */
@@ -18,9 +18,10 @@ export function findErrors(assessment: Assessment): FieldErrors {
     report(field, parseNumber(assessment[field], PARAMETERS[field].range).error);
   }
   for (const row of assessment.problemSpecies.filter(hasContent)) {
-    if (isBlank(row.name)) report(`${row.id}:name`, "Enter the name of the species.");
-    report(`${row.id}:extentM2`, parseNumber(row.extentM2, RANGES.extent).error);
-    report(`${row.id}:count`, parseNumber(row.count, RANGES.count).error);
+    const { name, extentM2, count } = parseProblem(row).errors;
+    report(`${row.id}:name`, name);
+    report(`${row.id}:extentM2`, extentM2);
+    report(`${row.id}:count`, count);
   }
   const { lat, lon } = assessment;
   report("lat", parseNumber(lat, RANGES.lat).error);

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { createStore } from "zustand/vanilla";
 import { PositionView } from "@/components/map/PositionView";
 import { Breakdown } from "@/components/score/Breakdown";
 import { ScoreSummary } from "@/components/score/ScoreSummary";
@@ -23,7 +24,7 @@ export function DetailCards({ assessment }: { assessment: Assessment }): ReactNo
   return (
     <>
       <View style={[stripedCard, layout.stack]}>
-        <ScoreSummary name="detail" score={review.score} />
+        <ScoreSummary name="detail" store={createStore(() => ({ review }))} />
         {review.errors.size > 0 && (
           <Notice kind="error" text={`${countOf(review.errors.size, "field")} to fix. Tap Edit.`} />
         )}

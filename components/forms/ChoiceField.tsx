@@ -16,26 +16,32 @@ interface Props {
 }
 
 export function ChoiceField({ field, title, help }: Props): ReactNode {
-  const editor = useEditor();
-  const chosen = useEntries(({ assessment }) => assessment[field]);
   const { blockRef } = useFieldAnchor(field);
-  const { label, options } = PARAMETERS[field];
-
-  function choose(value: string | null): void {
-    editor.place.setState({ active: null });
-    editor.edit({ [field]: value });
-  }
-
   return (
     <View ref={blockRef} collapsable={false} style={layout.stack}>
       <ParameterHeading parameter={field} title={title} help={help} />
-      <ChipGroup
-        name={field}
-        label={label}
-        options={options.map((option) => ({ ...option, detail: shortPoints(option.points) }))}
-        value={chosen}
-        onChoose={(value) => choose(value === chosen ? null : value)}
-      />
+      <Choices field={field} />
     </View>
+  );
+}
+
+function Choices({ field }: { field: Field }): ReactNode {
+  const editor = useEditor();
+  const chosen = useEntries(({ assessment }) => assessment[field]);
+  const { label, options } = PARAMETERS[field];
+
+  function toggle(value: string): void {
+    editor.place.setState({ active: null });
+    editor.edit({ [field]: value === editor.current()[field] ? null : value });
+  }
+
+  return (
+    <ChipGroup
+      name={field}
+      label={label}
+      options={options.map((option) => ({ ...option, detail: shortPoints(option.points) }))}
+      value={chosen}
+      onChoose={toggle}
+    />
   );
 }

@@ -19,19 +19,19 @@ export function GeneralStep(): ReactNode {
   );
 }
 
-interface TextFieldProps extends Omit<FormFieldProps, "name" | "value" | "onChangeText"> {
+interface TextFieldProps extends Omit<FormFieldProps, "name" | "read" | "onChangeText"> {
   field: "name" | "observer" | "notes";
 }
 
 function TextField(props: TextFieldProps): ReactNode {
   const { field } = props;
   const editor = useEditor();
-  const value = useEntries(({ assessment }) => assessment[field]);
+
   return (
     <FormField
       {...props}
       name={field}
-      value={value}
+      read={(assessment) => assessment[field]}
       onChangeText={(text) => editor.edit({ [field]: text })}
     />
   );

@@ -6,7 +6,7 @@ import { PositionView } from "@/components/map/PositionView";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
-import { useEditor, useEntries } from "@/hooks/useEditor";
+import { useDeferredEntries, useEditor } from "@/hooks/useEditor";
 import type { PositionFailure } from "@/services/location";
 import { FormField } from "./FormField";
 import { PhotoCard } from "./PhotoCard";
@@ -60,7 +60,7 @@ interface CoordinateProps {
 
 function CoordinateField({ field, label, placeholder }: CoordinateProps): ReactNode {
   const { position } = useEditor();
-  const value = useEntries(({ assessment }) => assessment[field]);
+
   return (
     <FormField
       field={field}
@@ -71,7 +71,7 @@ function CoordinateField({ field, label, placeholder }: CoordinateProps): ReactN
       // Only Android's number pad has a minus key.
       keyboardType={Platform.OS === "android" ? "numeric" : "numbers-and-punctuation"}
       next={field === "lat" ? "lon" : undefined}
-      value={value}
+      read={(assessment) => assessment[field]}
       onChangeText={(text) => position.type(field, text)}
     />
   );
@@ -79,7 +79,7 @@ function CoordinateField({ field, label, placeholder }: CoordinateProps): ReactN
 
 function LivePosition(): ReactNode {
   const { position } = useEditor();
-  const entered = useEntries(
+  const entered = useDeferredEntries(
     useShallow(({ assessment: { lat, lon, accuracyM, locationSource } }) => ({
       lat,
       lon,

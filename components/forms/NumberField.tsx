@@ -1,23 +1,22 @@
 import type { ReactNode } from "react";
 import { RepeatButton } from "@/components/ui/RepeatButton";
-import { useEditor, useEntries } from "@/hooks/useEditor";
+import { useEditor } from "@/hooks/useEditor";
 import { announce } from "@/services/announce";
-import type { Assessment } from "@/types/assessment";
+
 import type { NumberRange } from "@/types/scoring";
 import { stepNumber, withUnit } from "@/utils/numbers";
 import { FormField, type FormFieldProps } from "./FormField";
 
-interface Props extends Omit<FormFieldProps, "value"> {
+interface Props extends FormFieldProps {
   range: NumberRange;
   increment: number;
-  read: (assessment: Assessment) => string;
 }
 
 /** A number that can be typed, or stepped with − and +. */
-export function NumberField({ range, increment, read, ...field }: Props): ReactNode {
+export function NumberField({ range, increment, ...field }: Props): ReactNode {
   const editor = useEditor();
-  const value = useEntries(({ assessment }) => read(assessment));
-  const { field: id, name, label, onChangeText } = field;
+
+  const { field: id, name, label, read, onChangeText } = field;
 
   function step(change: number): void {
     const before = read(editor.current());
@@ -32,7 +31,7 @@ export function NumberField({ range, increment, read, ...field }: Props): ReactN
   return (
     <FormField
       {...field}
-      value={value}
+
       unit={range.unit}
       before={
         <RepeatButton

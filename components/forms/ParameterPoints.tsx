@@ -4,14 +4,16 @@ import { StyleSheet, View } from "react-native";
 import { BandStrip } from "@/components/score/BandStrip";
 import { AppText } from "@/components/ui/AppText";
 import { layout } from "@/components/ui/layout";
+import { LiveText } from "@/components/ui/LiveText";
 import { PARAMETERS } from "@/constants/parameters";
 import { colors, radius, space } from "@/constants/theme";
-import { useEntries } from "@/hooks/useEditor";
+import { useDeferredEntries, useEditor, useEntries } from "@/hooks/useEditor";
 import type { MeasureField, ParameterKey } from "@/types/assessment";
 import { MAX_POINTS } from "@/utils/scoring/bands";
+import { pointsOutOfMost } from "@/utils/scoring/wording";
 
 const usePoints = (key: ParameterKey): number | null =>
-  useEntries(({ review }) => review.score.points[key]);
+  useDeferredEntries(({ review }) => review.score.points[key]);
 
 interface HeadingProps {
   parameter: ParameterKey;
@@ -22,20 +24,20 @@ interface HeadingProps {
 
 /** A parameter's label, with the points that it earns now. */
 export function ParameterHeading({ parameter, title, help }: HeadingProps): ReactNode {
-  const points = usePoints(parameter);
-  const { label } = PARAMETERS[parameter];
-  const most = MAX_POINTS[parameter];
-  const spoken = points === null ? "not entered" : `${points} of ${most} points`;
+  const { entries } = useEditor();
   return (
     <View>
-      <View accessible role="group" aria-label={`${label}, ${spoken}`} style={layout.row}>
+      <SpokenPoints parameter={parameter}>
         <AppText variant="label" style={layout.fill}>
-          {title ?? label}
+          {title ?? PARAMETERS[parameter].label}
         </AppText>
         <AppText testID={`points-${parameter}`} variant="noteStrong" style={styles.points}>
-          {`${points ?? "–"} / ${most}`}
+          <LiveText
+            store={entries}
+            read={({ review }) => pointsOutOfMost(parameter, review.score)}
+          />
         </AppText>
-      </View>
+      </SpokenPoints>
       {help && (
         <AppText variant="note" tone="secondary">
           {help}
@@ -45,8 +47,25 @@ export function ParameterHeading({ parameter, title, help }: HeadingProps): Reac
   );
 }
 
+function SpokenPoints(props: { parameter: ParameterKey; children: ReactNode }): ReactNode {
+  const { parameter, children } = props;
+  const points = usePoints(parameter);
+  const spoken = points === null ? "not entered" : `${points} of ${MAX_POINTS[parameter]} points`;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${PARAMETERS[parameter].label}, ${spoken}`}
+      style={layout.row}
+    >
+      {children}
+    </View>
+  );
+}
+
 export function LiveBands({ parameter }: { parameter: MeasureField | "woodySpecies" }): ReactNode {
-  return <BandStrip parameter={PARAMETERS[parameter]} points={usePoints(parameter)} />;
+  const points = usePoints(parameter);
+  return <BandStrip parameter={PARAMETERS[parameter]} points={points} />;
 }
 
 /** Text such as "5 of 6 points". */

@@ -1,12 +1,13 @@
 import { memo, type ReactNode } from "react";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
+import { LiveText } from "@/components/ui/LiveText";
 import { Toggle } from "@/components/ui/Toggle";
 import { RANGES } from "@/constants/limits";
 import { useConfirmRemoval } from "@/hooks/useDialog";
 import { useEditor, useEntries } from "@/hooks/useEditor";
 import type { ProblemSpecies } from "@/types/assessment";
-import { hasContent, readProblem } from "@/utils/problems";
+import { hasContent, parseProblem } from "@/utils/problems";
 import { costOf } from "@/utils/scoring/score";
 import { countOf } from "@/utils/text";
 import { FormField } from "./FormField";
@@ -19,10 +20,15 @@ interface Props {
   index: number;
 }
 
+const describeCost = (row: ProblemSpecies | undefined): string =>
+  row && hasContent(row)
+    ? `Costs ${countOf(costOf(parseProblem(row).entry), "point")}`
+    : "Empty, so it does not count";
+
 export const ProblemCard = memo(function ProblemCard({ id, index }: Props): ReactNode {
   const editor = useEditor();
   const confirmRemoval = useConfirmRemoval();
-  const row = useEntries(({ assessment }) => assessment.problemSpecies[index]);
+  const invasive = useEntries(({ assessment }) => !!assessment.problemSpecies[index]?.invasive);
   const title = `Entry ${index + 1}`;
 
   function change(part: Partial<ProblemSpecies>): void {
@@ -31,6 +37,7 @@ export const ProblemCard = memo(function ProblemCard({ id, index }: Props): Reac
   }
 
   async function remove(): Promise<void> {
+    const row = editor.current().problemSpecies[index];
     if (row && hasContent(row)) {
       const message = `${row.name.trim() || title} is taken off the problem species.`;
       if (!(await confirmRemoval("Remove", "entry", message))) return;
@@ -38,15 +45,15 @@ export const ProblemCard = memo(function ProblemCard({ id, index }: Props): Reac
     editor.edit({ problemSpecies: editor.current().problemSpecies.filter((one) => one.id !== id) });
   }
 
-  if (!row) return null;
   return (
     <Card
       title={title}
       icon="bug"
       subtitle={
-        hasContent(row)
-          ? `Costs ${countOf(costOf(readProblem(row)), "point")}`
-          : "Empty, so it does not count"
+        <LiveText
+          store={editor.entries}
+          read={({ assessment }) => describeCost(assessment.problemSpecies[index])}
+        />
       }
       action={
         <IconButton
@@ -64,14 +71,14 @@ export const ProblemCard = memo(function ProblemCard({ id, index }: Props): Reac
         label="Species name"
         autoCorrect={false}
         next={`${id}:extentM2`}
-        value={row.name}
+        read={({ problemSpecies }) => problemSpecies[index]?.name ?? ""}
         onChangeText={(name) => change({ name })}
       />
       <Toggle
         testID="toggle-invasive"
         label="Invasive non-native"
-        value={row.invasive}
-        onChange={(invasive) => change({ invasive })}
+        value={invasive}
+        onChange={(value) => change({ invasive: value })}
       />
       <NumberField
         field={`${id}:extentM2`}

@@ -3,11 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
+import { LiveText } from "@/components/ui/LiveText";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Touchable } from "@/components/ui/Touchable";
 import { PARAMETERS } from "@/constants/parameters";
 import { colors, space } from "@/constants/theme";
-import { useEditor, useEntries } from "@/hooks/useEditor";
+import { useDeferredEntries, useEditor, useEntries } from "@/hooks/useEditor";
 import type { ShareField } from "@/types/assessment";
 import { BELT_NAMES, describeShare, explainEdgeLength, OTHER_BELT } from "@/utils/share";
 
@@ -23,21 +24,23 @@ interface Props {
 export function ShareDisplay({ field, testID }: Props): ReactNode {
   const editor = useEditor();
   const other = OTHER_BELT[field];
-  const percent = useEntries(({ review }) => review.score.shares[field] ?? 0);
-  const share = useEntries(({ review }) => describeShare(field, review));
-  const explanation = useEntries(({ review }) => explainEdgeLength(field, review));
+  const hasShare = useEntries(({ review }) => describeShare(field, review) !== null);
   const mayChange = useEntries(({ review: { input } }) => !!input[field] && input[other] === null);
   return (
     <View testID={testID} style={styles.share}>
       <View aria-hidden style={styles.gauge}>
-        <ProgressBar percent={percent} />
+        <ShareBar field={field} />
         <View style={styles.marks}>
           <Marks field={field} />
         </View>
       </View>
-      {share && <AppText variant="label">{share}</AppText>}
+      {hasShare && (
+        <AppText variant="label">
+          <LiveText store={editor.entries} read={({ review }) => describeShare(field, review)} />
+        </AppText>
+      )}
       <AppText variant="note" tone="secondary">
-        {explanation}
+        <LiveText store={editor.entries} read={({ review }) => explainEdgeLength(field, review)} />
       </AppText>
       {mayChange && (
         <Touchable
@@ -53,6 +56,11 @@ export function ShareDisplay({ field, testID }: Props): ReactNode {
       )}
     </View>
   );
+}
+
+function ShareBar({ field }: { field: ShareField }): ReactNode {
+  const percent = useDeferredEntries(({ review }) => review.score.shares[field] ?? 0);
+  return <ProgressBar percent={percent} />;
 }
 
 function Marks({ field }: { field: ShareField }): ReactNode {

@@ -9,8 +9,13 @@ import { colors, space, TOUCH_TARGET } from "@/constants/theme";
 import type { FieldId } from "@/types/assessment";
 import { stepOfField } from "@/utils/completion";
 import type { Review } from "@/utils/review";
-import { MAX_POINTS } from "@/utils/scoring/bands";
-import { describeValue, explainResult, penaltyText } from "@/utils/scoring/wording";
+
+import {
+  describeValue,
+  explainResult,
+  penaltyText,
+  pointsOutOfMost,
+} from "@/utils/scoring/wording";
 import { countOf } from "@/utils/text";
 
 interface Props {
@@ -40,7 +45,7 @@ export function Breakdown({ review, onPick }: Props): ReactNode {
             label={PARAMETERS[key].label}
             value={value ?? (errors.has(key) ? "invalid" : "not entered")}
             tone={value ? "secondary" : errors.has(key) ? "error" : "warning"}
-            points={`${score.points[key] ?? "–"} / ${MAX_POINTS[key]}`}
+            points={pointsOutOfMost(key, score)}
             onPick={onPick}
           />
         );

@@ -2,26 +2,31 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { AppText } from "@/components/ui/AppText";
-import { Icon } from "@/components/ui/Icon";
+import { glyphOf, Icon } from "@/components/ui/Icon";
+import { LiveText } from "@/components/ui/LiveText";
 import { Notice } from "@/components/ui/Notice";
 import { space } from "@/constants/theme";
 import { useEditor } from "@/hooks/useEditor";
 
 const LOOKS = {
-  saved: { text: "Saved", icon: "checkmark-circle", iconTone: "accent" },
-  saving: { text: "Saving…", icon: "ellipse-outline", iconTone: "secondary" },
-  failed: { text: "Not saved", icon: "alert-circle", iconTone: "error" },
+  saved: { text: "Saved", icon: "checkmark-circle" },
+  saving: { text: "Saving…", icon: "ellipse-outline" },
+  failed: { text: "Not saved", icon: "alert-circle" },
 } as const;
 
 export function SaveStatus(): ReactNode {
-  const kind = useStore(useEditor().saveState, (state) => state.kind);
-  const { text, icon, iconTone } = LOOKS[kind];
+  const { saveState } = useEditor();
+  const failed = useStore(saveState, ({ kind }) => kind === "failed");
   return (
     <View style={styles.status}>
-      <AppText testID="save-state" variant="note" tone={kind === "failed" ? "error" : "secondary"}>
-        {text}
+      <AppText testID="save-state" variant="note" tone={failed ? "error" : "secondary"}>
+        <LiveText store={saveState} read={({ kind }) => LOOKS[kind].text} />
       </AppText>
-      <Icon name={icon} size={16} tone={iconTone} />
+      <Icon
+        name={<LiveText store={saveState} read={({ kind }) => glyphOf(LOOKS[kind].icon)} />}
+        size={16}
+        tone={failed ? "error" : "accent"}
+      />
     </View>
   );
 }

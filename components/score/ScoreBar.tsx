@@ -12,6 +12,7 @@ import { SaveFailure, SaveStatus } from "./SaveStatus";
 import { ScoreSummary } from "./ScoreSummary";
 
 export function ScoreBar(): ReactNode {
+  const { entries } = useEditor();
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -25,23 +26,16 @@ export function ScoreBar(): ReactNode {
           setOpen(true);
         }}
       >
-        <LiveSummary />
+        <ScoreSummary
+          name="score"
+          store={entries}
+          besideCategory={<Icon name="chevron-up" size={20} tone="secondary" />}
+          besideLadder={<SaveStatus />}
+        />
         <CompletionNote />
       </Touchable>
       {open && <BreakdownSheet onClose={() => setOpen(false)} />}
     </>
-  );
-}
-
-function LiveSummary(): ReactNode {
-  const score = useEntries(({ review }) => review.score);
-  return (
-    <ScoreSummary
-      name="score"
-      score={score}
-      besideCategory={<Icon name="chevron-up" size={20} tone="secondary" />}
-      besideLadder={<SaveStatus />}
-    />
   );
 }
 
@@ -67,7 +61,7 @@ function BreakdownSheet({ onClose }: { onClose: () => void }): ReactNode {
     <Sheet label="Score" subtitle="Tap a row to go to its field" onClose={onClose}>
       <ScrollView testID="breakdown" contentContainerStyle={styles.sheet}>
         <View style={styles.summary}>
-          <ScoreSummary name="breakdown" score={review.score} />
+          <ScoreSummary name="breakdown" store={editor.entries} />
         </View>
         <Breakdown
           review={review}

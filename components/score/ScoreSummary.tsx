@@ -1,32 +1,38 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 import { AppText } from "@/components/ui/AppText";
 import { layout } from "@/components/ui/layout";
+import { LiveText, type Readable } from "@/components/ui/LiveText";
 import { PARAMETER_KEYS } from "@/constants/parameters";
 import { space } from "@/constants/theme";
-import type { Score } from "@/types/scoring";
+import type { Review } from "@/utils/review";
 import { MAX_SCORE } from "@/utils/scoring/bands";
 import { describeNextCategory } from "@/utils/scoring/wording";
 import { CategoryChip } from "./CategoryChip";
-import { Ladder } from "./Ladder";
+import { Ladder, LadderMarker } from "./Ladder";
 
-interface Props {
-  score: Score;
+interface Source {
+  /** A store, so that a new score redraws only the parts that differ. */
+  store: Readable<{ review: Review }>;
+}
+
+interface Props extends Source {
   /** Gives the test ids <name>-total and <name>-category. */
   name: string;
   besideCategory?: ReactNode;
   besideLadder?: ReactNode;
 }
 
-export function ScoreSummary({ score, name, besideCategory, besideLadder }: Props): ReactNode {
-  const { total, category, enteredCount } = score;
+export function ScoreSummary({ store, name, besideCategory, besideLadder }: Props): ReactNode {
+  const category = useStore(store, ({ review }) => review.score.category);
   return (
     <View style={styles.summary}>
       <View style={layout.row}>
         <View style={styles.headline}>
           <View style={styles.total}>
             <AppText testID={`${name}-total`} variant="display" style={styles.digits}>
-              {total}
+              <LiveText store={store} read={({ review }) => review.score.total} />
             </AppText>
             <AppText variant="note" tone="secondary" aria-label={`of ${MAX_SCORE} points`}>
               {`/ ${MAX_SCORE}`}
@@ -37,19 +43,29 @@ export function ScoreSummary({ score, name, besideCategory, besideLadder }: Prop
         {besideCategory}
       </View>
       <View style={layout.row}>
-        <Ladder total={total} category={category} />
+        <Ladder category={category} marker={<Marker store={store} />} />
         {besideLadder}
       </View>
       <View style={layout.spread}>
         <AppText variant="note" tone="secondary">
-          {describeNextCategory(score)}
+          <LiveText store={store} read={({ review }) => describeNextCategory(review.score)} />
         </AppText>
         <AppText variant="note" tone="secondary">
-          {`${enteredCount} of ${PARAMETER_KEYS.length} entered`}
+          <LiveText
+            store={store}
+            read={({ review }) =>
+              `${review.score.enteredCount} of ${PARAMETER_KEYS.length} entered`
+            }
+          />
         </AppText>
       </View>
     </View>
   );
+}
+
+function Marker({ store }: Source): ReactNode {
+  const total = useDeferredValue(useStore(store, ({ review }) => review.score.total));
+  return <LadderMarker total={total} />;
 }
 
 const styles = StyleSheet.create({

@@ -16,13 +16,16 @@ import { layout } from "./layout";
 import { Notice } from "./Notice";
 import { scaledFontSize } from "./textScale";
 
-export interface InputProps extends Omit<TextInputProps, "style" | "value"> {
+export type BareInputProps = TextInputProps & { ref?: Ref<TextInput>; "aria-invalid"?: boolean };
+
+export interface InputProps extends Omit<BareInputProps, "style"> {
   /** Gives the test ids field-<name> and error-<name>. */
   name: string;
   /** For screen readers. */
   label: string;
-  value: string;
   onChangeText: (text: string) => void;
+  /** In place of `value`: draws an input that reads its own text, so a key redraws only that. */
+  renderInput?: (props: BareInputProps) => ReactNode;
   error?: string | null;
   limit?: number;
   /** Makes it a number field, even when empty. */
@@ -31,12 +34,23 @@ export interface InputProps extends Omit<TextInputProps, "style" | "value"> {
   /** Buttons on either side. */
   before?: ReactNode;
   after?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 /** Every text and number input: its box, its limit and its error. */
 export function Input(props: InputProps): ReactNode {
-  const { name, label, error, limit, unit, icon, before, after, onChangeText, ...rest } = props;
+  const {
+    name,
+    label,
+    error,
+    limit,
+    unit,
+    icon,
+    before,
+    after,
+    onChangeText,
+    renderInput,
+    ...rest
+  } = props;
   const [focused, setFocused] = useState(false);
   const [refused, setRefused] = useState(false);
   const most = limit ?? LIMITS.lineCharacters;
@@ -50,31 +64,35 @@ export function Input(props: InputProps): ReactNode {
     if (!tooLong) onChangeText(text.replaceAll("\0", ""));
   }
 
+  const input: BareInputProps = {
+    testID: `field-${name}`,
+    "aria-label": unit ? `${label}, in ${UNIT_NAMES[unit]}` : label,
+    "aria-invalid": !!error,
+    placeholderTextColor: colors.inputBorder,
+    autoComplete: "off",
+    ...(isNumber && NUMBER_PROPS),
+    ...rest,
+    style: [styles.input, isNumber && styles.number, rest.multiline && styles.multiline],
+    onChangeText: accept,
+    onFocus(event) {
+      setFocused(true);
+      rest.onFocus?.(event);
+    },
+    onBlur(event) {
+      setFocused(false);
+      rest.onBlur?.(event);
+    },
+  };
+
   return (
     <View style={layout.stack}>
       <View style={styles.row}>
         {before}
         <View style={[inputBox, focused && styles.focused, !!message && styles.invalid]}>
           {icon && <Icon name={icon} size={20} tone="secondary" />}
-          <TextInput
-            testID={`field-${name}`}
-            aria-label={unit ? `${label}, in ${UNIT_NAMES[unit]}` : label}
-            aria-invalid={!!error}
-            placeholderTextColor={colors.inputBorder}
-            autoComplete="off"
-            {...(isNumber && NUMBER_PROPS)}
-            {...rest}
-            style={[styles.input, isNumber && styles.number, rest.multiline && styles.multiline]}
-            onChangeText={accept}
-            onFocus={(event) => {
-              setFocused(true);
-              rest.onFocus?.(event);
-            }}
-            onBlur={(event) => {
-              setFocused(false);
-              rest.onBlur?.(event);
-            }}
-          />
+          <View style={[styles.slot, rest.multiline && styles.tallSlot]}>
+            {renderInput ? renderInput(input) : <TextInput {...input} />}
+          </View>
           {!!unit && (
             <InFrame value>
               <AppText aria-hidden tone="secondary">
@@ -101,6 +119,8 @@ const NUMBER_PROPS: TextInputProps = {
   maxFontSizeMultiplier: FRAME_TEXT_SCALE,
 };
 
+const FONT_SIZE = scaledFontSize(textVariants.body.fontSize);
+
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: space.sm },
   box: {
@@ -117,14 +137,18 @@ const styles = StyleSheet.create({
   },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1.5px ${colors.primary}` },
   invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
+  slot: { flex: 1, minHeight: Math.max(TOUCH_TARGET, 1.5 * FONT_SIZE) },
+  tallSlot: { height: 132 },
   input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET,
+    // Or a browser lays out the whole page at each key.
+    ...Platform.select({
+      web: { ...StyleSheet.absoluteFill, width: "100%", height: "100%", contain: "strict" },
+      default: { flexGrow: 1, flexShrink: 1 },
+    }),
     paddingHorizontal: 0,
     paddingVertical: space.xs,
     color: colors.ink,
-    fontSize: scaledFontSize(textVariants.body.fontSize),
+    fontSize: FONT_SIZE,
     // The box shows the focus.
     outlineStyle: "solid",
     outlineWidth: 0,
@@ -133,7 +157,7 @@ const styles = StyleSheet.create({
     ...textVariants.value,
     fontSize: scaledFontSize(textVariants.value.fontSize, FRAME_TEXT_SCALE),
   },
-  multiline: { height: 132, paddingVertical: space.md, textAlignVertical: "top" },
+  multiline: { paddingVertical: space.md, textAlignVertical: "top" },
 });
 
 export const inputBox = styles.box;

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useRef, useState } from "react";
-import { ScrollView, View } from "react-native";
+import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "@/constants/theme";
 import { layout } from "./layout";
@@ -55,6 +55,7 @@ export function Page({ lead, children }: Props): ReactNode {
       <ScrollView
         ref={scroller}
         testID="page"
+        style={styles.scroller}
         tabIndex={0}
         scrollEnabled={!locked}
         keyboardShouldPersistTaps="handled"
@@ -78,3 +79,8 @@ export function Page({ lead, children }: Props): ReactNode {
     </PageContext>
   );
 }
+
+const styles = StyleSheet.create({
+  // As a flexbox, a browser lays all of its content out again whenever the bar changes.
+  scroller: Platform.OS === "web" ? ({ display: "block" } as object) : {},
+});

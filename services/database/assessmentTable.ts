@@ -1,6 +1,7 @@
 import type { SQLiteBindValue } from "expo-sqlite";
 import { CHOICE_FIELDS, MEASURE_FIELDS } from "@/constants/parameters";
 import type { Assessment } from "@/types/assessment";
+import type { Score } from "@/types/scoring";
 import { ExplainedError } from "@/utils/failures";
 import { reviewAssessment } from "@/utils/review";
 import { childListPair, replaceChildList } from "./childTables";
@@ -43,13 +44,15 @@ const SELECT = `
 
 const deleted = (): Error => new ExplainedError("This assessment has been deleted.");
 
-function writtenValues(assessment: Assessment): SQLiteBindValue[] {
-  const { total, category } = reviewAssessment(assessment).score;
-  return [...EDITED_COLUMNS.map((column) => assessment[column]), total, category];
-}
+const writtenValues = (assessment: Assessment, { total, category }: Score): SQLiteBindValue[] => [
+  ...EDITED_COLUMNS.map((column) => assessment[column]),
+  total,
+  category,
+];
 
 export async function insertAssessment(sql: Sql, assessment: Assessment): Promise<void> {
-  await sql.run(INSERT, assessment.id, assessment.createdAt, ...writtenValues(assessment));
+  const values = writtenValues(assessment, reviewAssessment(assessment).score);
+  await sql.run(INSERT, assessment.id, assessment.createdAt, ...values);
   for (const list of EDITED_LISTS)
     await replaceChildList(sql, assessment.id, list, assessment[list]);
 }
@@ -58,9 +61,10 @@ export async function insertAssessment(sql: Sql, assessment: Assessment): Promis
 export async function updateAssessment(
   sql: Sql,
   next: Assessment,
+  score: Score,
   stored: Assessment,
 ): Promise<void> {
-  if ((await sql.run(UPDATE, ...writtenValues(next), next.id)) === 0) throw deleted();
+  if ((await sql.run(UPDATE, ...writtenValues(next, score), next.id)) === 0) throw deleted();
   for (const list of EDITED_LISTS) {
     if (next[list] !== stored[list]) await replaceChildList(sql, next.id, list, next[list]);
   }

@@ -125,7 +125,8 @@ test("a choice can be cleared, and a breakdown row leads to its step", async () 
   );
   expect(byId("score-total")).toHaveTextContent("4");
   await tap("choice-interlocking-strongly");
-  expect([byId("score-total").children, storedRow().interlocking]).toEqual([["0"], null]);
+  expect(byId("score-total")).toHaveTextContent("0");
+  expect(storedRow().interlocking).toBeNull();
 });
 
 test("only a change of category is felt and announced", async () => {

@@ -38,7 +38,11 @@ jest.mock("expo-haptics", () => ({
   impactAsync: jest.fn(async () => {}),
 }));
 jest.mock("expo-image", () => ({ Image: "Image" }));
-jest.mock("@expo/vector-icons/Ionicons", () => "Icon");
+jest.mock("@expo/vector-icons/Ionicons", () => {
+  const { createElement } = jest.requireActual("react");
+  const { glyphMap } = jest.requireActual("@expo/vector-icons/Ionicons").default;
+  return Object.assign((props) => createElement("Text", props), { glyphMap });
+});
 jest.mock("react-native-webview", () => {
   const { Component, createElement } = jest.requireActual("react");
   class WebView extends Component {

@@ -12,7 +12,7 @@ import type {
 } from "@/types/assessment";
 import type { Category, ScoreInput } from "@/types/scoring";
 import { parseNumber } from "@/utils/numbers";
-import { hasContent, type ProblemEntry, readProblem } from "@/utils/problems";
+import { hasContent, type ProblemEntry, readProblemEntries } from "@/utils/problems";
 import { recordOf } from "@/utils/recordOf";
 import { reviewAssessment } from "@/utils/review";
 import { MAX_SCORE } from "@/utils/scoring/bands";
@@ -76,7 +76,7 @@ export function toExportRecord(assessment: Assessment, photos: readonly Photo[])
       problemSpecies: 0 - score.penalty,
     },
     woodySpecies: assessment.woodySpecies.map(({ id, ...species }) => species),
-    problemSpecies: rows.map(readProblem),
+    problemSpecies: readProblemEntries(rows),
     photos: photos.map(({ id, ...photo }) => photo),
     invalidFields: invalid.map(([name]) => name),
     invalidText: Object.fromEntries(invalid),

@@ -5,11 +5,16 @@ import type { Category, Score } from "@/types/scoring";
 import { withUnit } from "@/utils/numbers";
 import type { Review } from "@/utils/review";
 import { countOf } from "@/utils/text";
+import { MAX_POINTS } from "./bands";
 
 export const categoryLabel = (category: Category | null): string =>
   category ? CATEGORY_LABELS[category] : "Not rated yet";
 
 export const shortPoints = (points: number): string => countOf(points, "pt");
+
+/** Such as "3 / 4", with a dash while the parameter is blank. */
+export const pointsOutOfMost = (key: ParameterKey, { points }: Score): string =>
+  `${points[key] ?? "–"} / ${MAX_POINTS[key]}`;
 
 export const penaltyText = (penalty: number): string => withUnit(0 - penalty, "");
 
