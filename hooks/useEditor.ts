@@ -1,4 +1,4 @@
-import { createContext, use, useDeferredValue } from "react";
+import { createContext, use } from "react";
 import { useStore } from "zustand";
 import type { Editor, Place } from "@/services/editor";
 import type { Entries } from "@/services/editorSession";
@@ -15,8 +15,8 @@ export function useEditor(): Editor {
 export const useEntries = <T>(select: (entries: Entries) => T): T =>
   useStore(useEditor().entries, select);
 
-/** For pictures of the entries. They are redrawn after the text, so they never hold the total up. */
-export const useDeferredEntries = <T>(select: (entries: Entries) => T): T =>
-  useDeferredValue(useEntries(select));
+/** The same, one frame late. Not for what is typed in, tapped or decided on. */
+export const useTrailingEntries = <T>(select: (entries: Entries) => T): T =>
+  useStore(useEditor().trailingEntries, select);
 
 export const usePlace = <T>(select: (place: Place) => T): T => useStore(useEditor().place, select);

@@ -2,7 +2,7 @@ import debounce from "lodash/debounce";
 import { useEffect, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { type Belt, findHints } from "@/utils/hints";
-import { useEditor, useEntries } from "./useEditor";
+import { useEditor, useTrailingEntries } from "./useEditor";
 
 // Long enough that a hint never pushes a button away between touch down and touch up.
 const SETTLE_MS = 400;
@@ -31,7 +31,7 @@ export function useSettledHints(belt: Belt): string[] {
     };
   }, [belt, entries, place]);
 
-  return useEntries(
+  return useTrailingEntries(
     useShallow(({ review }) =>
       findHints(belt, review)
         .map(({ text }) => text)

@@ -2,9 +2,10 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Assessment, FieldId, Step } from "@/types/assessment";
 import { stepOfField } from "@/utils/completion";
 import type { Database } from "./database/connection";
-import { type EditorSession, openEditorSession } from "./editorSession";
+import { type EditorSession, type Entries, openEditorSession } from "./editorSession";
 import { createPositionEntry, type PositionEntry } from "./positionEntry";
 import { createShrubBeltEntry, type ShrubBeltEntry } from "./shrubBeltEntry";
+import { trailStore } from "./trailingStore";
 
 /** Where the user is in the form. None of it is stored. */
 export interface Place {
@@ -17,6 +18,8 @@ export interface Place {
 
 /** All the state behind the Editor screen. */
 export interface Editor extends EditorSession {
+  /** The entries one frame late, for what explains the score and must not hold it up. */
+  trailingEntries: StoreApi<Entries>;
   place: StoreApi<Place>;
   shrubBelt: ShrubBeltEntry;
   position: PositionEntry;
@@ -29,6 +32,7 @@ export function createEditor(database: Database, assessment: Assessment): Editor
   const place = createStore<Place>(() => ({ step: 1, wanted: null, active: null }));
   return {
     ...session,
+    trailingEntries: trailStore(session.entries),
     place,
     shrubBelt: createShrubBeltEntry(session),
     position: createPositionEntry(session),

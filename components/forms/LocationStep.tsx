@@ -6,7 +6,7 @@ import { PositionView } from "@/components/map/PositionView";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
-import { useDeferredEntries, useEditor } from "@/hooks/useEditor";
+import { useEditor, useTrailingEntries } from "@/hooks/useEditor";
 import type { PositionFailure } from "@/services/location";
 import { FormField } from "./FormField";
 import { PhotoCard } from "./PhotoCard";
@@ -79,7 +79,7 @@ function CoordinateField({ field, label, placeholder }: CoordinateProps): ReactN
 
 function LivePosition(): ReactNode {
   const { position } = useEditor();
-  const entered = useDeferredEntries(
+  const entered = useTrailingEntries(
     useShallow(({ assessment: { lat, lon, accuracyM, locationSource } }) => ({
       lat,
       lon,

@@ -7,13 +7,13 @@ import { layout } from "@/components/ui/layout";
 import { LiveText } from "@/components/ui/LiveText";
 import { PARAMETERS } from "@/constants/parameters";
 import { colors, radius, space } from "@/constants/theme";
-import { useDeferredEntries, useEditor, useEntries } from "@/hooks/useEditor";
+import { useEditor, useTrailingEntries } from "@/hooks/useEditor";
 import type { MeasureField, ParameterKey } from "@/types/assessment";
 import { MAX_POINTS } from "@/utils/scoring/bands";
 import { pointsOutOfMost } from "@/utils/scoring/wording";
 
 const usePoints = (key: ParameterKey): number | null =>
-  useDeferredEntries(({ review }) => review.score.points[key]);
+  useTrailingEntries(({ review }) => review.score.points[key]);
 
 interface HeadingProps {
   parameter: ParameterKey;
@@ -24,7 +24,7 @@ interface HeadingProps {
 
 /** A parameter's label, with the points that it earns now. */
 export function ParameterHeading({ parameter, title, help }: HeadingProps): ReactNode {
-  const { entries } = useEditor();
+  const { trailingEntries } = useEditor();
   return (
     <View>
       <SpokenPoints parameter={parameter}>
@@ -33,7 +33,7 @@ export function ParameterHeading({ parameter, title, help }: HeadingProps): Reac
         </AppText>
         <AppText testID={`points-${parameter}`} variant="noteStrong" style={styles.points}>
           <LiveText
-            store={entries}
+            store={trailingEntries}
             read={({ review }) => pointsOutOfMost(parameter, review.score)}
           />
         </AppText>
@@ -70,7 +70,9 @@ export function LiveBands({ parameter }: { parameter: MeasureField | "woodySpeci
 
 /** Text such as "5 of 6 points". */
 export function Subtotal({ of: keys }: { of: readonly ParameterKey[] }): ReactNode {
-  const points = useEntries(({ review }) => sumBy(keys, (key) => review.score.points[key] ?? 0));
+  const points = useTrailingEntries(({ review }) =>
+    sumBy(keys, (key) => review.score.points[key] ?? 0),
+  );
   return `${points} of ${sumBy(keys, (key) => MAX_POINTS[key])} points`;
 }
 

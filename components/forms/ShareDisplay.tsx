@@ -8,7 +8,7 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Touchable } from "@/components/ui/Touchable";
 import { PARAMETERS } from "@/constants/parameters";
 import { colors, space } from "@/constants/theme";
-import { useDeferredEntries, useEditor, useEntries } from "@/hooks/useEditor";
+import { useEditor, useTrailingEntries } from "@/hooks/useEditor";
 import type { ShareField } from "@/types/assessment";
 import { BELT_NAMES, describeShare, explainEdgeLength, OTHER_BELT } from "@/utils/share";
 
@@ -24,8 +24,10 @@ interface Props {
 export function ShareDisplay({ field, testID }: Props): ReactNode {
   const editor = useEditor();
   const other = OTHER_BELT[field];
-  const hasShare = useEntries(({ review }) => describeShare(field, review) !== null);
-  const mayChange = useEntries(({ review: { input } }) => !!input[field] && input[other] === null);
+  const hasShare = useTrailingEntries(({ review }) => describeShare(field, review) !== null);
+  const mayChange = useTrailingEntries(
+    ({ review: { input } }) => !!input[field] && input[other] === null,
+  );
   return (
     <View testID={testID} style={styles.share}>
       <View aria-hidden style={styles.gauge}>
@@ -36,11 +38,17 @@ export function ShareDisplay({ field, testID }: Props): ReactNode {
       </View>
       {hasShare && (
         <AppText variant="label">
-          <LiveText store={editor.entries} read={({ review }) => describeShare(field, review)} />
+          <LiveText
+            store={editor.trailingEntries}
+            read={({ review }) => describeShare(field, review)}
+          />
         </AppText>
       )}
       <AppText variant="note" tone="secondary">
-        <LiveText store={editor.entries} read={({ review }) => explainEdgeLength(field, review)} />
+        <LiveText
+          store={editor.trailingEntries}
+          read={({ review }) => explainEdgeLength(field, review)}
+        />
       </AppText>
       {mayChange && (
         <Touchable
@@ -59,7 +67,7 @@ export function ShareDisplay({ field, testID }: Props): ReactNode {
 }
 
 function ShareBar({ field }: { field: ShareField }): ReactNode {
-  const percent = useDeferredEntries(({ review }) => review.score.shares[field] ?? 0);
+  const percent = useTrailingEntries(({ review }) => review.score.shares[field] ?? 0);
   return <ProgressBar percent={percent} />;
 }
 

@@ -6,7 +6,7 @@ import { layout } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/Touchable";
 import { STEP_NAMES, STEPS } from "@/constants/steps";
 import { colors } from "@/constants/theme";
-import { useEditor, useEntries, usePlace } from "@/hooks/useEditor";
+import { useEditor, usePlace, useTrailingEntries } from "@/hooks/useEditor";
 import type { Step } from "@/types/assessment";
 import { markStep } from "@/utils/completion";
 
@@ -33,7 +33,9 @@ export function StepTabs({ named }: { named: boolean }): ReactNode {
 function Tab({ step, named }: { step: Step; named: boolean }): ReactNode {
   const editor = useEditor();
   const current = usePlace((place) => place.step === step);
-  const markName = useEntries(({ assessment, review }) => markStep(step, assessment, review));
+  const markName = useTrailingEntries(({ assessment, review }) =>
+    markStep(step, assessment, review),
+  );
   const mark = markName && MARKS[markName];
   const name = STEP_NAMES[step];
   return (

@@ -12,7 +12,7 @@ import { SaveFailure, SaveStatus } from "./SaveStatus";
 import { ScoreSummary } from "./ScoreSummary";
 
 export function ScoreBar(): ReactNode {
-  const { entries } = useEditor();
+  const { entries, trailingEntries } = useEditor();
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -29,6 +29,7 @@ export function ScoreBar(): ReactNode {
         <ScoreSummary
           name="score"
           store={entries}
+          trailing={trailingEntries}
           besideCategory={<Icon name="chevron-up" size={20} tone="secondary" />}
           besideLadder={<SaveStatus />}
         />

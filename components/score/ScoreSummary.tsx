@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { AppText } from "@/components/ui/AppText";
@@ -12,19 +12,22 @@ import { describeNextCategory } from "@/utils/scoring/wording";
 import { CategoryChip } from "./CategoryChip";
 import { Ladder, LadderMarker } from "./Ladder";
 
-interface Source {
-  /** A store, so that a new score redraws only the parts that differ. */
-  store: Readable<{ review: Review }>;
-}
+// A store, so that a new score redraws only the parts that differ.
+type ScoreStore = Readable<{ review: Review }>;
 
-interface Props extends Source {
+interface Props {
+  store: ScoreStore;
+  /** For all but the total and the category. */
+  trailing?: ScoreStore;
   /** Gives the test ids <name>-total and <name>-category. */
   name: string;
   besideCategory?: ReactNode;
   besideLadder?: ReactNode;
 }
 
-export function ScoreSummary({ store, name, besideCategory, besideLadder }: Props): ReactNode {
+export function ScoreSummary(props: Props): ReactNode {
+  const { store, name, besideCategory, besideLadder } = props;
+  const trailing = props.trailing ?? store;
   const category = useStore(store, ({ review }) => review.score.category);
   return (
     <View style={styles.summary}>
@@ -43,16 +46,16 @@ export function ScoreSummary({ store, name, besideCategory, besideLadder }: Prop
         {besideCategory}
       </View>
       <View style={layout.row}>
-        <Ladder category={category} marker={<Marker store={store} />} />
+        <Ladder category={category} marker={<Marker store={trailing} />} />
         {besideLadder}
       </View>
       <View style={layout.spread}>
         <AppText variant="note" tone="secondary">
-          <LiveText store={store} read={({ review }) => describeNextCategory(review.score)} />
+          <LiveText store={trailing} read={({ review }) => describeNextCategory(review.score)} />
         </AppText>
         <AppText variant="note" tone="secondary">
           <LiveText
-            store={store}
+            store={trailing}
             read={({ review }) =>
               `${review.score.enteredCount} of ${PARAMETER_KEYS.length} entered`
             }
@@ -63,8 +66,8 @@ export function ScoreSummary({ store, name, besideCategory, besideLadder }: Prop
   );
 }
 
-function Marker({ store }: Source): ReactNode {
-  const total = useDeferredValue(useStore(store, ({ review }) => review.score.total));
+function Marker({ store }: { store: ScoreStore }): ReactNode {
+  const total = useStore(store, ({ review }) => review.score.total);
   return <LadderMarker total={total} />;
 }
 

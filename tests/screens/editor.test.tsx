@@ -165,6 +165,19 @@ test("typing in one field redraws no other field, card or button", async () => {
   expect(untouched.filter((id, index) => byId(id).props !== before[index])).toEqual([]);
 });
 
+test("the total answers a key at once, and its explanation a frame later", async () => {
+  await launch([edge({ name: "North", edgeDepthM: "12", herbFringeLengthM: "100" })]);
+  await editEdge("North");
+  await tap("step-2");
+  fireEvent.changeText(byId("field-shrubBeltLengthM"), "80");
+  expectScore(10, "Insufficient");
+  expect(byId("save-state")).toHaveTextContent("Saving…");
+  await settle();
+  expect(byId("points-shrubBeltLengthM")).toHaveTextContent("2 / 2");
+  expect(byId("shrub-share")).toHaveTextContent(/80 m of a 100 m edge: 80 %/);
+  expect(byId("score-bar")).toHaveTextContent(/3 of 13 entered/);
+});
+
 test("text past its limit is refused with a message, and what was there stays", async () => {
   await launch();
   await startEdge("North");

@@ -10,10 +10,13 @@ import { openSqlite } from "./sqlite";
 // Taken now, so that it still works under fake timers.
 const { setImmediate } = globalThis;
 
-/** Lets all pending database and file work finish. */
+const FRAME_MS = 17;
+
+/** Lets all pending database and file work finish, and draws the next frame. */
 export const settle = () =>
   act(async () => {
     for (let turn = 0; turn < 3; turn++) await new Promise((next) => setImmediate(next));
+    jest.advanceTimersByTime(FRAME_MS);
   });
 
 export const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
