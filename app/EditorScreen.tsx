@@ -18,7 +18,7 @@ import { textScale } from "@/components/ui/textScale";
 import { STEP_NAMES } from "@/constants/steps";
 import { FRAME_TEXT_SCALE } from "@/constants/theme";
 import { useCategoryFeedback } from "@/hooks/useCategoryFeedback";
-import { EditorContext, useEntries, usePlace } from "@/hooks/useEditor";
+import { EditorContext, usePlace, useTrailingEntries } from "@/hooks/useEditor";
 import { useSafeLeaving } from "@/hooks/useSafeLeaving";
 import { useServices } from "@/hooks/useServices";
 import { useStoredAssessment } from "@/hooks/useStoredAssessment";
@@ -105,9 +105,9 @@ function EditorLayout({ onBack, onCompleted }: Exits): ReactNode {
 }
 
 function EdgeName(): ReactNode {
-  return useEntries(({ assessment }) => listedName(assessment.name));
+  return useTrailingEntries(({ assessment }) => listedName(assessment.name));
 }
 
 function EdgeStatus({ prefix }: { prefix: string }): ReactNode {
-  return prefix + useEntries(({ assessment }) => statusLabel(assessment.status));
+  return prefix + useTrailingEntries(({ assessment }) => statusLabel(assessment.status));
 }

@@ -51,7 +51,7 @@ export const ProblemCard = memo(function ProblemCard({ id, index }: Props): Reac
       icon="bug"
       subtitle={
         <LiveText
-          store={editor.entries}
+          store={editor.trailingEntries}
           read={({ assessment }) => describeCost(assessment.problemSpecies[index])}
         />
       }

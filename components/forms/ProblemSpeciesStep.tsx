@@ -9,7 +9,7 @@ import { layout } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
 import { LIMITS } from "@/constants/limits";
 import { PENALTY } from "@/constants/parameters";
-import { useEditor, useEntries } from "@/hooks/useEditor";
+import { useEditor, useEntries, useTrailingEntries } from "@/hooks/useEditor";
 import { penaltyText } from "@/utils/scoring/wording";
 import { ProblemCard } from "./ProblemCard";
 import { useFieldAnchor } from "./useFieldAnchor";
@@ -59,6 +59,6 @@ export function ProblemSpeciesStep(): ReactNode {
 }
 
 function Penalty(): ReactNode {
-  const penalty = useEntries(({ review }) => review.score.penalty);
+  const penalty = useTrailingEntries(({ review }) => review.score.penalty);
   return penalty === 0 ? "No penalty" : `Penalty ${penaltyText(penalty)}`;
 }

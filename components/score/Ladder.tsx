@@ -18,26 +18,22 @@ const RUNGS = CATEGORY_LADDER.map(({ category, from }, index) => ({
 }));
 
 interface Props {
+  total: number;
   category: Category | null;
-  /** Shown only while the total decides the category. */
-  marker: ReactNode;
 }
 
-export function Ladder({ category, marker }: Props): ReactNode {
+/** The marker shows only while the total decides the category. */
+export function Ladder({ total, category }: Props): ReactNode {
   return (
     <View aria-hidden style={styles.ladder}>
       <Rungs lit={category} />
-      {category !== null && category !== "not_present" && marker}
+      {category !== null && category !== "not_present" && (
+        <View
+          testID="ladder-marker"
+          style={[styles.marker, { left: `${((total + 0.5) / SLOTS) * 100}%` }]}
+        />
+      )}
     </View>
-  );
-}
-
-export function LadderMarker({ total }: { total: number }): ReactNode {
-  return (
-    <View
-      testID="ladder-marker"
-      style={[styles.marker, { left: `${((total + 0.5) / SLOTS) * 100}%` }]}
-    />
   );
 }
 

@@ -10,7 +10,7 @@ import type { Review } from "@/utils/review";
 import { MAX_SCORE } from "@/utils/scoring/bands";
 import { describeNextCategory } from "@/utils/scoring/wording";
 import { CategoryChip } from "./CategoryChip";
-import { Ladder, LadderMarker } from "./Ladder";
+import { Ladder } from "./Ladder";
 
 // A store, so that a new score redraws only the parts that differ.
 type ScoreStore = Readable<{ review: Review }>;
@@ -28,7 +28,7 @@ interface Props {
 export function ScoreSummary(props: Props): ReactNode {
   const { store, name, besideCategory, besideLadder } = props;
   const trailing = props.trailing ?? store;
-  const category = useStore(store, ({ review }) => review.score.category);
+
   return (
     <View style={styles.summary}>
       <View style={layout.row}>
@@ -41,12 +41,12 @@ export function ScoreSummary(props: Props): ReactNode {
               {`/ ${MAX_SCORE}`}
             </AppText>
           </View>
-          <CategoryChip testID={`${name}-category`} category={category} />
+          <LiveCategory testID={`${name}-category`} store={store} />
         </View>
         {besideCategory}
       </View>
       <View style={layout.row}>
-        <Ladder category={category} marker={<Marker store={trailing} />} />
+        <LiveLadder store={trailing} />
         {besideLadder}
       </View>
       <View style={layout.spread}>
@@ -66,9 +66,14 @@ export function ScoreSummary(props: Props): ReactNode {
   );
 }
 
-function Marker({ store }: { store: ScoreStore }): ReactNode {
-  const total = useStore(store, ({ review }) => review.score.total);
-  return <LadderMarker total={total} />;
+function LiveCategory({ store, testID }: { store: ScoreStore; testID: string }): ReactNode {
+  const category = useStore(store, ({ review }) => review.score.category);
+  return <CategoryChip testID={testID} category={category} />;
+}
+
+function LiveLadder({ store }: { store: ScoreStore }): ReactNode {
+  const { total, category } = useStore(store, ({ review }) => review.score);
+  return <Ladder total={total} category={category} />;
 }
 
 const styles = StyleSheet.create({
