@@ -24,7 +24,7 @@ const TALLY = { step: 4, range: RANGES.count, increment: 1, bandUnit: "" } as co
 const pointEachUpTo = (cap: number): Band[] =>
   Array.from({ length: cap + 1 }, (_, count) => ({ from: count, points: count }));
 
-/** The one table behind scoring, validation, the form, the breakdown and export, in form order. */
+/** The one table behind scoring, validation, the form, the breakdown and export. */
 export const PARAMETERS: ParameterTable = {
   edgeDepthM: {
     label: "Edge depth",

@@ -11,15 +11,14 @@ import { useFieldAnchor } from "./useFieldAnchor";
 
 interface Props {
   field: Field;
-  title?: string;
   help?: string;
 }
 
-export function ChoiceField({ field, title, help }: Props): ReactNode {
+export function ChoiceField({ field, help }: Props): ReactNode {
   const { blockRef } = useFieldAnchor(field);
   return (
     <View ref={blockRef} collapsable={false} style={layout.stack}>
-      <ParameterHeading parameter={field} title={title} help={help} />
+      <ParameterHeading parameter={field} help={help} />
       <Choices field={field} />
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { TextInput, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { type BareInputProps, Input, type InputProps } from "@/components/ui/Input";
+import { type BareInputProps, Input, type InputProps, submitAndStay } from "@/components/ui/Input";
 import { layout } from "@/components/ui/layout";
 import { useEditor, useEntries } from "@/hooks/useEditor";
 import type { Assessment, FieldId } from "@/types/assessment";
@@ -30,13 +30,7 @@ export function FormField(props: FormFieldProps): ReactNode {
       {heading ?? <AppText variant="label">{input.label}</AppText>}
       <Input
         {...input}
-        {...(next && {
-          returnKeyType: "next",
-          submitBehavior: "submit",
-          // react-native-web knows only this older name.
-          blurOnSubmit: false,
-          onSubmitEditing: () => editor.goToField(next),
-        })}
+        {...(next && { returnKeyType: "next", ...submitAndStay(() => editor.goToField(next)) })}
         ref={inputRef}
         error={error}
         renderInput={(bare) => <EntryInput {...bare} read={read} />}

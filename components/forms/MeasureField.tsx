@@ -7,13 +7,12 @@ import { LiveBands, ParameterHeading } from "./ParameterPoints";
 
 interface Props {
   field: Field;
-  title?: string;
   help?: string;
   next?: FieldId;
 }
 
 /** A measured or counted parameter, with its points and bands. */
-export function MeasureField({ field, title, help, next }: Props): ReactNode {
+export function MeasureField({ field, help, next }: Props): ReactNode {
   const editor = useEditor();
   const { label, range, increment } = PARAMETERS[field];
   return (
@@ -24,7 +23,7 @@ export function MeasureField({ field, title, help, next }: Props): ReactNode {
       range={range}
       increment={increment}
       next={next}
-      heading={<ParameterHeading parameter={field} title={title} help={help} />}
+      heading={<ParameterHeading parameter={field} help={help} />}
       read={(assessment) => assessment[field]}
       onChangeText={(text) => editor.edit({ [field]: text })}
     >

@@ -17,19 +17,17 @@ const usePoints = (key: ParameterKey): number | null =>
 
 interface HeadingProps {
   parameter: ParameterKey;
-  /** In place of the parameter's full label. */
-  title?: string;
   help?: string;
 }
 
 /** A parameter's label, with the points that it earns now. */
-export function ParameterHeading({ parameter, title, help }: HeadingProps): ReactNode {
+export function ParameterHeading({ parameter, help }: HeadingProps): ReactNode {
   const { trailingEntries } = useEditor();
   return (
     <View>
       <SpokenPoints parameter={parameter}>
         <AppText variant="label" style={layout.fill}>
-          {title ?? PARAMETERS[parameter].label}
+          {PARAMETERS[parameter].label}
         </AppText>
         <AppText testID={`points-${parameter}`} variant="noteStrong" style={styles.points}>
           <LiveText

@@ -28,8 +28,8 @@ export function ShrubBeltCard(): ReactNode {
         />
       }
     >
-      <MeasureField field="shrubBeltDepthM" title="Depth" next="shrubBeltLengthM" />
-      <MeasureField field="shrubBeltLengthM" title="Length" next="herbFringeDepthM" />
+      <MeasureField field="shrubBeltDepthM" next="shrubBeltLengthM" />
+      <MeasureField field="shrubBeltLengthM" next="herbFringeDepthM" />
       <ShareDisplay field="shrubBeltLengthM" testID="shrub-share" />
       <ShrubBeltTools />
       <BeltHints belt="shrub" />

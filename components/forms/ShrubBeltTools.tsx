@@ -3,12 +3,13 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { Input } from "@/components/ui/Input";
+import { Input, submitAndStay } from "@/components/ui/Input";
 import { layout } from "@/components/ui/layout";
 import { space } from "@/constants/theme";
 import { useEditor, useEntries } from "@/hooks/useEditor";
 import { withUnit } from "@/utils/numbers";
 import { describeStretches, isCleared, undoBeltChange } from "@/utils/shrubBelt";
+import { isBlank } from "@/utils/text";
 import { useFieldAnchor } from "./useFieldAnchor";
 
 /** Adding stretches up, "No shrub belt", and undoing either. */
@@ -57,7 +58,7 @@ function StretchField(): ReactNode {
         value={stretch ?? ""}
         error={refusal}
         onChangeText={shrubBelt.typeStretch}
-        onSubmitEditing={shrubBelt.confirmStretch}
+        {...(!isBlank(stretch ?? "") && submitAndStay(shrubBelt.confirmStretch))}
         onFocus={onFocus}
         onBlur={onBlur}
         after={

@@ -4,7 +4,7 @@ import { FlatList, ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
-import { Input } from "@/components/ui/Input";
+import { Input, submitAndStay } from "@/components/ui/Input";
 import { layout } from "@/components/ui/layout";
 import { Sheet } from "@/components/ui/Sheet";
 import { Touchable } from "@/components/ui/Touchable";
@@ -70,15 +70,14 @@ export function SpeciesPicker({ onClose }: { onClose: () => void }): ReactNode {
           icon="search"
           autoFocus
           autoCorrect={false}
-          submitBehavior="submit"
-          blurOnSubmit={false}
+
           value={query}
           error={refusal}
           onChangeText={(text) => {
             setQuery(text);
             setRefusal(null);
           }}
-          onSubmitEditing={submit}
+          {...submitAndStay(submit)}
         />
         {isBlank(query) ? (
           <ScrollView

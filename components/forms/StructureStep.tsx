@@ -19,10 +19,10 @@ export function StructureStep(): ReactNode {
         icon="flower"
         subtitle={<Subtotal of={["herbFringeDepthM", "herbFringeLengthM", "herbFringeType"]} />}
       >
-        <MeasureField field="herbFringeDepthM" title="Depth" next="herbFringeLengthM" />
-        <MeasureField field="herbFringeLengthM" title="Length" />
+        <MeasureField field="herbFringeDepthM" next="herbFringeLengthM" />
+        <MeasureField field="herbFringeLengthM" />
         <ShareDisplay field="herbFringeLengthM" testID="herb-share" />
-        <ChoiceField field="herbFringeType" title="Type" help="Tap a choice again to clear it." />
+        <ChoiceField field="herbFringeType" help="Tap a choice again to clear it." />
         <BeltHints belt="herb" />
       </Card>
     </>

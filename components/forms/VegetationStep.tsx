@@ -12,8 +12,10 @@ export function VegetationStep(): ReactNode {
       subtitle={<Subtotal of={["foliageDensity", "woodySpecies", "floorDiversity"]} />}
     >
       <ChoiceField field="foliageDensity" help="Tap a choice again to clear it." />
-      <WoodySpeciesField />
+
       <ChoiceField field="floorDiversity" help="The botanical diversity of the forest floor." />
+      {/* Last, or a long list would push the choices out of sight. */}
+      <WoodySpeciesField />
     </Card>
   );
 }

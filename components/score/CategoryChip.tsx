@@ -1,3 +1,4 @@
+import mapValues from "lodash/mapValues";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
@@ -12,13 +13,17 @@ interface Props {
 
 export function CategoryChip({ category, testID }: Props): ReactNode {
   return (
-    <View style={[styles.chip, category && { backgroundColor: categoryColors[category] }]}>
+    <View style={[styles.chip, category && fills[category]]}>
       <AppText testID={testID} variant="noteStrong" tone={category ? "onPrimary" : "secondary"}>
         {categoryLabel(category)}
       </AppText>
     </View>
   );
 }
+
+const fills = StyleSheet.create(
+  mapValues(categoryColors, (backgroundColor) => ({ backgroundColor })),
+);
 
 const styles = StyleSheet.create({
   chip: {

@@ -72,7 +72,13 @@ export function Input(props: InputProps): ReactNode {
     autoComplete: "off",
     ...(isNumber && NUMBER_PROPS),
     ...rest,
-    style: [styles.input, isNumber && styles.number, rest.multiline && styles.multiline],
+    style: [
+      styles.input,
+      icon && styles.afterIcon,
+      isNumber && styles.number,
+      !!unit && styles.beforeUnit,
+      rest.multiline && styles.multiline,
+    ],
     onChangeText: accept,
     onFocus(event) {
       setFocused(true);
@@ -88,17 +94,29 @@ export function Input(props: InputProps): ReactNode {
     <View style={layout.stack}>
       <View style={styles.row}>
         {before}
-        <View style={[inputBox, focused && styles.focused, !!message && styles.invalid]}>
-          {icon && <Icon name={icon} size={20} tone="secondary" />}
-          <View style={[styles.slot, rest.multiline && styles.tallSlot]}>
-            {renderInput ? renderInput(input) : <TextInput {...input} />}
-          </View>
+        <View
+          style={[
+            styles.box,
+            rest.multiline && styles.tall,
+            focused && styles.focused,
+            !!message && styles.invalid,
+          ]}
+        >
+          {renderInput ? renderInput(input) : <TextInput {...input} />}
+          {/* These lie over the input, so that a tap anywhere in the box reaches it. */}
+          {icon && (
+            <View style={[styles.mark, styles.icon]}>
+              <Icon name={icon} size={20} tone="secondary" />
+            </View>
+          )}
           {!!unit && (
-            <InFrame value>
-              <AppText aria-hidden tone="secondary">
-                {unit}
-              </AppText>
-            </InFrame>
+            <View style={[styles.mark, styles.unit]}>
+              <InFrame value>
+                <AppText aria-hidden tone="secondary">
+                  {unit}
+                </AppText>
+              </InFrame>
+            </View>
           )}
         </View>
         {after}
@@ -107,6 +125,16 @@ export function Input(props: InputProps): ReactNode {
     </View>
   );
 }
+
+/** Props with which the return key acts and leaves the keyboard open. */
+export const submitAndStay = (
+  onSubmitEditing: () => void,
+): Pick<TextInputProps, "onSubmitEditing" | "submitBehavior" | "blurOnSubmit"> => ({
+  onSubmitEditing,
+  submitBehavior: "submit",
+  // react-native-web knows only this older name.
+  blurOnSubmit: false,
+});
 
 const UNIT_NAMES: Record<string, string> = { m: "metres", "m²": "square metres", "°": "degrees" };
 
@@ -119,33 +147,42 @@ const NUMBER_PROPS: TextInputProps = {
   maxFontSizeMultiplier: FRAME_TEXT_SCALE,
 };
 
+const BORDER = 1;
+const MARK_ROOM = 40;
 const FONT_SIZE = scaledFontSize(textVariants.body.fontSize);
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: space.sm },
   box: {
     flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.sm,
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: space.md,
-    borderWidth: 1,
+    minHeight: Math.max(TOUCH_TARGET, 1.5 * FONT_SIZE) + 2 * BORDER,
+    borderWidth: BORDER,
     borderColor: colors.inputBorder,
     borderRadius: radius.control,
     backgroundColor: colors.inputFill,
   },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1.5px ${colors.primary}` },
   invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
-  slot: { flex: 1, minHeight: Math.max(TOUCH_TARGET, 1.5 * FONT_SIZE) },
-  tallSlot: { height: 132 },
+  padded: { paddingHorizontal: space.md },
+  tall: { height: 132 },
+  mark: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    justifyContent: "center",
+    pointerEvents: "none",
+  },
+  icon: { left: space.md },
+  unit: { right: space.md },
+  afterIcon: { paddingLeft: MARK_ROOM },
+  beforeUnit: { paddingRight: MARK_ROOM },
   input: {
     // Or a browser lays out the whole page at each key.
     ...Platform.select({
       web: { ...StyleSheet.absoluteFill, width: "100%", height: "100%", contain: "strict" },
       default: { flexGrow: 1, flexShrink: 1 },
     }),
-    paddingHorizontal: 0,
+    paddingHorizontal: space.md,
     paddingVertical: space.xs,
     color: colors.ink,
     fontSize: FONT_SIZE,
@@ -160,4 +197,5 @@ const styles = StyleSheet.create({
   multiline: { paddingVertical: space.md, textAlignVertical: "top" },
 });
 
-export const inputBox = styles.box;
+/** The same look for a control that holds no TextInput. */
+export const inputBox = [styles.box, layout.row, styles.padded];

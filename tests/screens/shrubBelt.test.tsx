@@ -1,5 +1,15 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { byId, countOfId, fill, launch, storedRow, tap, valueOf, wait } from "../support/app";
+import {
+  byId,
+  countOfId,
+  fill,
+  launch,
+  settle,
+  storedRow,
+  tap,
+  valueOf,
+  wait,
+} from "../support/app";
 
 beforeEach(async () => {
   await launch();
@@ -19,6 +29,17 @@ test("stretches add up exactly, and undo one by one, also after another step", a
   expect([valueOf("shrubBeltLengthM"), storedRow().shrubBeltLengthM]).toEqual(["30.3", "30.3"]);
   await tap("undo-shrub", "undo-shrub");
   expect([valueOf("shrubBeltLengthM"), countOfId("undo-shrub")]).toEqual(["", 0]);
+});
+
+test("the return key adds a stretch and stays, and on a blank one only closes the keyboard", async () => {
+  await tap("add-stretch");
+  await fill({ stretch: "20" });
+  expect(byId("field-stretch").props.submitBehavior).toBe("submit");
+  fireEvent(byId("field-stretch"), "submitEditing");
+  await settle();
+  expect(byId("field-stretch").props.submitBehavior).toBeUndefined();
+  fireEvent(byId("field-stretch"), "submitEditing");
+  expect([valueOf("shrubBeltLengthM"), countOfId("error-stretch")]).toEqual(["20", 0]);
 });
 
 test("a refused stretch says why, stays typed and changes nothing", async () => {
