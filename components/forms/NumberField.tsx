@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { RepeatButton } from "@/components/ui/RepeatButton";
 import { useEditor } from "@/hooks/useEditor";
 import { announce } from "@/services/announce";
-
 import type { NumberRange } from "@/types/scoring";
 import { stepNumber, withUnit } from "@/utils/numbers";
 import { FormField, type FormFieldProps } from "./FormField";

@@ -9,7 +9,6 @@ import { colors, space, TOUCH_TARGET } from "@/constants/theme";
 import type { FieldId } from "@/types/assessment";
 import { stepOfField } from "@/utils/completion";
 import type { Review } from "@/utils/review";
-
 import {
   describeValue,
   explainResult,

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius, shadows, space } from "@/constants/theme";
-
 import { Icon, type IconName } from "./Icon";
 import { layout } from "./layout";
 import { TitleBlock } from "./TitleBlock";
