@@ -3,8 +3,8 @@ import type { Assessment, Photo } from "@/types/assessment";
 import { meetsCompletion } from "@/utils/completion";
 import { type Review, reviewAssessment } from "@/utils/review";
 import { createAutosave, type SaveState } from "./autosave";
-import { updateAssessment } from "./database/assessmentTable";
 import type { Database } from "./database/connection";
+import { saveEdit } from "./database/saveEdit";
 
 export type Edit = Partial<Omit<Assessment, "id" | "createdAt" | "updatedAt" | "photos">>;
 
@@ -37,8 +37,8 @@ export function openEditorSession(database: Database, initial: Assessment): Edit
   const autosave = createAutosave(
     entries.getState(),
     ({ assessment, review }, stored) =>
-      database.write(
-        (sql) => updateAssessment(sql, assessment, review.score, stored.assessment),
+      database.writeOnce(
+        (sql) => saveEdit(sql, assessment, review.score, stored.assessment),
         assessment.id,
       ),
     (state) => saveState.setState(state, true),

@@ -21,16 +21,13 @@ const EDITED_COLUMNS = [
   "accuracyM",
   "locationSource",
 ] as const;
-const WRITTEN_COLUMNS = [...EDITED_COLUMNS, "totalScore", "category"];
+export const WRITTEN_COLUMNS = [...EDITED_COLUMNS, "totalScore", "category"];
 
 // Photos are written apart from these: a photo that fails must leave the record unchanged.
-const EDITED_LISTS = ["woodySpecies", "problemSpecies"] as const;
+export const EDITED_LISTS = ["woodySpecies", "problemSpecies"] as const;
 
 const INSERT = `INSERT INTO Assessment (id, createdAt, ${WRITTEN_COLUMNS.join(", ")})
   VALUES (?, ?, ${WRITTEN_COLUMNS.map(() => "?").join(", ")})`;
-
-const UPDATE = `UPDATE Assessment SET ${WRITTEN_COLUMNS.map((name) => `${name} = ?`).join(", ")}
-  WHERE id = ?`;
 
 // The cached totalScore and category are never read back.
 const SELECT = `
@@ -42,13 +39,12 @@ const SELECT = `
   ) ORDER BY date DESC, createdAt DESC, id DESC)
   FROM Assessment a WHERE id IN (SELECT value FROM json_each(?))`;
 
-const deleted = (): Error => new ExplainedError("This assessment has been deleted.");
+export const deletedError = (): Error => new ExplainedError("This assessment has been deleted.");
 
-const writtenValues = (assessment: Assessment, { total, category }: Score): SQLiteBindValue[] => [
-  ...EDITED_COLUMNS.map((column) => assessment[column]),
-  total,
-  category,
-];
+export const writtenValues = (
+  assessment: Assessment,
+  { total, category }: Score,
+): SQLiteBindValue[] => [...EDITED_COLUMNS.map((column) => assessment[column]), total, category];
 
 export async function insertAssessment(sql: Sql, assessment: Assessment): Promise<void> {
   const values = writtenValues(assessment, reviewAssessment(assessment).score);
@@ -57,26 +53,13 @@ export async function insertAssessment(sql: Sql, assessment: Assessment): Promis
     await replaceChildList(sql, assessment.id, list, assessment[list]);
 }
 
-/** Never inserts, so a late save cannot bring back a deleted record. */
-export async function updateAssessment(
-  sql: Sql,
-  next: Assessment,
-  score: Score,
-  stored: Assessment,
-): Promise<void> {
-  if ((await sql.run(UPDATE, ...writtenValues(next, score), next.id)) === 0) throw deleted();
-  for (const list of EDITED_LISTS) {
-    if (next[list] !== stored[list]) await replaceChildList(sql, next.id, list, next[list]);
-  }
-}
-
 /** Newest first. */
 export const selectAssessments = async (sql: Sql, ids: readonly string[]): Promise<Assessment[]> =>
   (await sql.json<Assessment[]>(SELECT, JSON.stringify(ids))) ?? [];
 
 export async function selectAssessment(sql: Sql, id: string): Promise<Assessment> {
   const [assessment] = await selectAssessments(sql, [id]);
-  if (!assessment) throw deleted();
+  if (!assessment) throw deletedError();
   return assessment;
 }
 

@@ -30,19 +30,23 @@ export function childListPair(list: ChildList): string {
   ))`;
 }
 
+/** Here and below, `id` and `json` are SQL expressions, never values. */
+export const deleteChildRows = (list: ChildList, id: string): string =>
+  `DELETE FROM ${CHILD_TABLES[list].table} WHERE assessmentId = ${id}`;
+
+export function insertChildRows(list: ChildList, id: string, json: string): string {
+  const { table, columns, flags } = CHILD_TABLES[list];
+  const names = [...columns, ...flags];
+  return `INSERT INTO ${table} (assessmentId, position, ${names.join(", ")})
+    SELECT ${id}, key, ${names.map((name) => `value ->> '${name}'`).join(", ")} FROM json_each(${json})`;
+}
+
 export async function replaceChildList<List extends ChildList>(
   sql: Sql,
   assessmentId: string,
   list: List,
   rows: Assessment[List],
 ): Promise<void> {
-  const { table, columns, flags } = CHILD_TABLES[list];
-  const names = [...columns, ...flags];
-  await sql.run(`DELETE FROM ${table} WHERE assessmentId = ?`, assessmentId);
-  await sql.run(
-    `INSERT INTO ${table} (assessmentId, position, ${names.join(", ")})
-     SELECT ?, key, ${names.map((name) => `value ->> '${name}'`).join(", ")} FROM json_each(?)`,
-    assessmentId,
-    JSON.stringify(rows),
-  );
+  await sql.run(deleteChildRows(list, "?"), assessmentId);
+  await sql.run(insertChildRows(list, "?", "?"), assessmentId, JSON.stringify(rows));
 }

@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 import { openDatabaseAsync } from "expo-sqlite";
 import { migrate } from "./migrations";
+import { SAVE_EDIT_SETUP } from "./saveEdit";
 import { createSql, inTransaction, type Sql } from "./sql";
 
 const DATABASE_NAME = "forest-edges.db";
@@ -9,6 +10,8 @@ export interface Database {
   read<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
   /** One transaction. Listeners hear of changedId once it is committed. */
   write<T>(work: (sql: Sql) => Promise<T>, changedId?: string): Promise<T>;
+  /** Like `write`, for work of a single statement, which is a transaction by itself. */
+  writeOnce<T>(work: (sql: Sql) => Promise<T>, changedId?: string): Promise<T>;
   onChange(listener: (assessmentId: string) => void): () => void;
 }
 
@@ -18,16 +21,19 @@ export async function openDatabase(): Promise<Database> {
   const sql = createSql(await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }));
   await sql.script("PRAGMA foreign_keys = ON");
   await migrate(sql);
+  await sql.script(SAVE_EDIT_SETUP);
 
   const queue = new Mutex();
   const listeners = new Set<(assessmentId: string) => void>();
+  const writeOnce: Database["writeOnce"] = async (work, changedId) => {
+    const result = await queue.runExclusive(() => work(sql));
+    if (changedId) listeners.forEach((listener) => listener(changedId));
+    return result;
+  };
   return {
     read: (work) => queue.runExclusive(() => work(sql)),
-    async write(work, changedId) {
-      const result = await queue.runExclusive(() => inTransaction(sql, work));
-      if (changedId) listeners.forEach((listener) => listener(changedId));
-      return result;
-    },
+    write: (work, changedId) => writeOnce(() => inTransaction(sql, work), changedId),
+    writeOnce,
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

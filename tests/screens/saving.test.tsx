@@ -60,7 +60,7 @@ test("leaving the Editor waits for a slow write", async () => {
   await launch();
   await startEdge("North");
   phone.sqlite!.intercept = (source) =>
-    source === "COMMIT" && new Promise((go) => setTimeout(go, 300));
+    source.startsWith("INSERT") && new Promise((go) => setTimeout(go, 300));
   await fill({ name: "South" });
   await tap("back");
   expect(byId("save-state")).toHaveTextContent("Saving…");

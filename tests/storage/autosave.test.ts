@@ -13,17 +13,17 @@ async function openSession(stored = edge(), others = []) {
   return { database, session, read: () => readAssessment(database, stored.id) };
 }
 
-/** Holds every COMMIT until it is released. */
-function holdCommits() {
+/** Holds every save until it is released. */
+function holdSaves() {
   const held: (() => void)[] = [];
   phone.sqlite!.intercept = (source) =>
-    source === "COMMIT" && new Promise<void>((go) => held.push(go));
+    source.startsWith("INSERT") && new Promise<void>((go) => held.push(go));
   return held;
 }
 
 test("a write starts at once, later keys fold into one more, and Saved waits for the last", async () => {
   const { session, read } = await openSession();
-  const held = holdCommits();
+  const held = holdSaves();
   session.edit({ name: "N" });
   await turn();
   expect(held).toHaveLength(1);

@@ -29,7 +29,11 @@ async function prepare() {
 
 async function save(database, stored) {
   const session = openEditorSession(database, stored);
-  session.edit({ notes: "m".repeat(20_000), woodySpecies: woody("Ivy"), problemSpecies: [] });
+  session.edit({
+    notes: "m".repeat(20_000),
+    woodySpecies: woody("Ivy"),
+    problemSpecies: [problem({ name: "Balsam" }), problem({ name: "Knotweed" })],
+  });
   await session.flush();
   session.close();
   const state = session.saveState.getState();
@@ -41,8 +45,8 @@ const referencedFiles = () =>
   dump()[3].map(({ fileName }) => `${phone.documentFolder}/photos/${fileName}`);
 
 // Each with the rows it leaves in Assessment, WoodySpecies, ProblemSpecies and Photo.
+const SAVED = [1, 1, 2, 1];
 const OPERATIONS = [
-  ["save", save, [1, 1, 0, 1]],
   ["create", (database) => createAssessment(database, ""), [2, 2, 1, 1]],
   ["delete", (database, { id }) => deleteAssessment(database, id), [0, 0, 0, 0]],
   ["duplicate", (database, { id }) => duplicateAssessment(database, id), [2, 4, 2, 1]],
@@ -53,6 +57,26 @@ const OPERATIONS = [
     [1, 2, 1, 0],
   ],
 ];
+
+// A save is one call, so its parts are failed inside SQLite.
+test.each([
+  "UPDATE ON Assessment",
+  "DELETE ON WoodySpecies",
+  "INSERT ON WoodySpecies",
+  "DELETE ON ProblemSpecies",
+  "INSERT ON ProblemSpecies",
+])("a save that fails at its %s changes nothing, and works afterwards", async (part) => {
+  const { database, stored } = await prepare();
+  const before = dump();
+  phone.sqlite!.rows(
+    `CREATE TRIGGER Fault AFTER ${part} BEGIN SELECT RAISE(ABORT, 'disk I/O error'); END`,
+  );
+  await expect(save(database, stored)).rejects.toThrow("disk I/O error");
+  expect(dump()).toEqual(before);
+  phone.sqlite!.rows("DROP TRIGGER Fault");
+  await save(database, stored);
+  expect(counts()).toEqual(SAVED);
+});
 
 test.each(OPERATIONS)(
   "each statement of a %s fails in turn and nothing is half done",
@@ -111,7 +135,7 @@ test.each(OPERATIONS)(
   },
 );
 
-test.each(OPERATIONS.filter(([name]) => name === "save" || name === "duplicate"))(
+test.each([["save", save, SAVED], ...OPERATIONS.filter(([name]) => name === "duplicate")])(
   "a %s into a really full database changes nothing, and works when space returns",
   async (_name, run, done) => {
     const { database, stored } = await prepare();
