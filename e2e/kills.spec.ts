@@ -4,6 +4,8 @@ import { expect, queryStored, test } from "./support/test";
 
 const ROUNDS = Number(process.env.KILL_ROUNDS ?? 4);
 const GRACE_MS = 150;
+// Faster than a held key repeats. With a key in every frame, Chromium withholds SQLite's replies.
+const SHORTEST_GAP_MS = 20;
 const ALPHABET = "abcdefghijklmnopqrstuvwxyz";
 
 // Notes rewrite one long row. A problem entry rewrites rows in two tables.
@@ -58,7 +60,7 @@ test(`${ROUNDS} kills at random moments lose nothing that was saved or typed ${G
       killedAt = Date.now();
       return kill();
     });
-    const gapMs = random() * 30;
+    const gapMs = SHORTEST_GAP_MS + random() * 30;
     while (!killedAt && keyTimes.length < 180) {
       const key = ALPHABET[keyTimes.length % ALPHABET.length];
       typed += key;
