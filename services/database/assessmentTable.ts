@@ -63,9 +63,9 @@ export async function selectAssessment(sql: Sql, id: string): Promise<Assessment
   return assessment;
 }
 
-export const touchAssessment = (sql: Sql, id: string): Promise<number> =>
+export const touchAssessment = (sql: Sql, id: string): Promise<void> =>
   sql.run("UPDATE Assessment SET updatedAt = ? WHERE id = ?", new Date().toISOString(), id);
 
 /** Its species, problem species and photo rows go with it. */
-export const deleteAssessmentRows = (sql: Sql, id: string): Promise<number> =>
+export const deleteAssessmentRows = (sql: Sql, id: string): Promise<void> =>
   sql.run("DELETE FROM Assessment WHERE id = ?", id);

@@ -8,8 +8,7 @@ import noop from "lodash/noop";
 
 export interface Sql {
   script(source: string): Promise<void>;
-  /** Resolves to the number of rows changed. */
-  run(source: string, ...params: SQLiteBindValue[]): Promise<number>;
+  run(source: string, ...params: SQLiteBindValue[]): Promise<void>;
   /** Parses the query's single cell as JSON: one value crosses the bridge instead of many rows. */
   json<T>(source: string, ...params: SQLiteBindValue[]): Promise<T | null>;
 }
@@ -37,7 +36,9 @@ export function createSql(connection: SQLiteDatabase): Sql {
 
   return {
     script: (source) => connection.execAsync(source),
-    run: async (source, ...params) => (await execute(source, params)).changes,
+    async run(source, ...params) {
+      await execute(source, params);
+    },
     async json<T>(source: string, ...params: SQLiteBindValue[]) {
       const [row = {}] = await (await execute(source, params)).getAllAsync();
       return JSON.parse(Object.values(row)[0] ?? "null") as T | null;

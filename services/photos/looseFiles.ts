@@ -9,10 +9,10 @@ import { deletePhoto } from "./files";
 /** Held while a marked file waits for its row, so that no sweep takes it. */
 export const sweepLock = new Mutex();
 
-export const markLoose = (sql: Sql, fileName: string): Promise<number> =>
+export const markLoose = (sql: Sql, fileName: string): Promise<void> =>
   sql.run("INSERT OR IGNORE INTO LooseFile VALUES (?)", fileName);
 
-export const unmarkLoose = (sql: Sql, fileName: string): Promise<number> =>
+export const unmarkLoose = (sql: Sql, fileName: string): Promise<void> =>
   sql.run("DELETE FROM LooseFile WHERE fileName = ?", fileName);
 
 /** Never rejects: what it cannot remove stays marked for the next sweep. */

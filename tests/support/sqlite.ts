@@ -29,7 +29,7 @@ export async function openSqlite(bytes?: Uint8Array) {
         async executeAsync(params: unknown[]) {
           await sqlite.intercept(source);
           const rows = sqlite.rows(source, params);
-          return { changes: db.getRowsModified(), getAllAsync: async () => rows };
+          return { getAllAsync: async () => rows };
         },
         async finalizeAsync() {},
       };
